@@ -1,0 +1,18 @@
+/** The lab's internet. Every address here is reserved for documentation. */
+export const SERVER = '203.0.113.10';
+export const SECOND_SERVER = '203.0.113.11';
+export const SERVER_V6 = '2001:db8::10';
+export const SILENT = '203.0.113.200';
+export const SERVERS = [SERVER, SECOND_SERVER, SERVER_V6];
+
+export const DOMAIN = 'example.test';
+export const ECHO_PORT = 7;
+
+/** The two ends of the phone's mobile data. */
+export const MOBILE = '198.51.100.2';
+export const MOBILE_V6 = '2001:db8:1::2';
+export const CARRIER = '198.51.100.1';
+export const CARRIER_V6 = '2001:db8:1::1';
+
+/** Android's address for the owner of a Wi-Fi Direct group. */
+export const GROUP_OWNER = '192.168.49.1';
