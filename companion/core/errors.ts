@@ -27,6 +27,7 @@ export const PROBLEM_CODES = [
   'unknown_phone',
   'link_lost',
   'link_error',
+  'gave_up',
   'other_version',
   'not_paired',
   'forgotten',

@@ -47,8 +47,6 @@ export interface AdapterPort {
   read(): Uint8Array | null;
   /** Blocks, with no timeout, until there is a packet or `Adapter.wake` is called. */
   wait(): void;
-  /** Hands a small packet back to the system. */
-  write(packet: Buffer): void;
 }
 
 /** What the pump's worker thread needs. It is bundled apart, so it should import little. */
@@ -147,6 +145,8 @@ export interface Platform {
   keyFile: PrivateFile;
   /** Where the running instance leaves its port and token for the other commands. */
   instanceFile: PrivateFile;
+  /** Takes the one instance's lock, which dies with the process, and gives its release; null if another holds it. */
+  lockInstance(): (() => void) | null;
   /** A blank adapter: no address, route or DNS until `apply`. */
   openAdapter(): Promise<Adapter>;
   /** Undoes what a crashed run left. Called only while no other instance runs. */
