@@ -13,6 +13,7 @@ export const PROBLEM_CODES = [
   'adapter_busy',
   'adapter_failed',
   'network_failed',
+  'not_suppressed',
   'keys_unreadable',
   'keys_newer',
   'keys_unwritable',
@@ -64,7 +65,12 @@ export class CompanionError extends Error {
   }
 }
 
-export function toProblem(error: unknown, otherwise: ProblemCode = 'unexpected'): Problem {
-  if (error instanceof CompanionError) return { code: error.code, detail: error.detail };
-  return { code: otherwise, detail: error instanceof Error ? error.message : String(error) };
+export function toError(error: unknown, otherwise: ProblemCode = 'unexpected'): CompanionError {
+  if (error instanceof CompanionError) return error;
+  return new CompanionError(otherwise, error instanceof Error ? error.message : String(error));
+}
+
+export function toProblem(error: unknown, otherwise?: ProblemCode): Problem {
+  const { code, detail } = toError(error, otherwise);
+  return { code, detail };
 }

@@ -64,6 +64,8 @@ export interface Status {
   found: FoundPhone[] | null;
   pairing: PairingStatus | null;
   connection: ConnectionStatus;
+  /** Set while a phone's link could carry traffic around the tunnel. */
+  warning?: Problem;
   /** Bytes a second. */
   speed: ByteCount;
 }
