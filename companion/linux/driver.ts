@@ -1,0 +1,5 @@
+import type { PacketDriver } from '../core/platform';
+import { openPort } from './packets/port';
+import { openWire } from './packets/wire';
+
+export const createLinuxDriver = (): PacketDriver => ({ openPort, openWire });

@@ -1,0 +1,39 @@
+import koffi from 'koffi';
+import type { AdapterPort } from '../../core/platform';
+import { checked, libc, mayRetry, Poll, POLLIN } from '../libc';
+import { HEADER_BYTES, takeFromKernel, type SegmentSizes } from './offload';
+
+export const MAX_PACKET = 65535;
+/** Packets up to this length come at the highest rates, so their views are made only once. */
+const SMALL_PACKET = 1500;
+const EVENT_BYTES = 8;
+
+export interface TunHandle {
+  device: number;
+  /** An event descriptor that ends a wait. */
+  alarm: number;
+  sizes: SegmentSizes;
+}
+
+/** The reading side of the adapter. Node's own `read` would throw at each empty queue, which is slow. */
+export function openPort({ device, alarm, sizes }: TunHandle): AdapterPort {
+  const memory = Buffer.alloc(HEADER_BYTES + MAX_PACKET);
+  const address = koffi.address(memory);
+  const packet = memory.subarray(HEADER_BYTES);
+  const views = Array.from({ length: SMALL_PACKET + 1 }, (_, end) => packet.subarray(0, end));
+  const poll = new Poll(POLLIN, [alarm, device]);
+
+  return {
+    read() {
+      const count = libc.read(device, address, memory.length);
+      if (count < 0 && mayRetry()) return null;
+      const length = checked('read', count) - HEADER_BYTES;
+      takeFromKernel(memory, packet, length, sizes);
+      return length <= SMALL_PACKET ? views[length] : packet.subarray(0, length);
+    },
+    wait() {
+      poll.wait();
+      if (poll.firstIsReady()) libc.read(alarm, address, EVENT_BYTES);
+    },
+  };
+}
