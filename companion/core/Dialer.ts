@@ -74,7 +74,7 @@ export class Dialer {
       try {
         const session = await Session.join(link, join, stop);
         for (const other of answers.slice(index + 1)) other.link.sever();
-        return { phone, session };
+        return { phone, session, tunnel };
       } catch (error) {
         refusal ??= error;
       }
