@@ -1,5 +1,6 @@
 package app.towline.engine.core
 
+import java.net.Inet6Address
 import java.net.InetAddress
 
 /** One computer's packet path. It belongs to the session, so it outlives a lost link. */
@@ -69,6 +70,9 @@ interface RouteGate {
 /** Every computer has a network of its own, so all get the same addresses and keep them for good. */
 object TunnelAddresses {
     const val MTU = 1400
+
+    /** IPv6 works on no adapter with less. */
+    const val SMALLEST_MTU = 1280
     val GATEWAY_V4: InetAddress = InetAddress.getByName("10.47.80.1")
     val COMPUTER_V4: InetAddress = InetAddress.getByName("10.47.80.2")
     const val PREFIX_V4 = 30
@@ -76,3 +80,9 @@ object TunnelAddresses {
     val COMPUTER_V6: InetAddress = InetAddress.getByName("fd74:6f77:6c69::2")
     const val PREFIX_V6 = 64
 }
+
+/** The adapter's MTU while this network is the way out. */
+val MobileNetwork.tunnelMtu
+    get() = if (mtu == 0) TunnelAddresses.MTU else mtu.coerceIn(TunnelAddresses.SMALLEST_MTU, TunnelAddresses.MTU)
+
+val MobileNetwork.hasIpv6 get() = addresses.any { it is Inet6Address && !it.isLinkLocalAddress }

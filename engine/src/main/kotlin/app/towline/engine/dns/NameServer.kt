@@ -2,7 +2,7 @@ package app.towline.engine.dns
 
 import app.towline.engine.core.Loop
 import app.towline.engine.core.MobileNetwork
-import app.towline.engine.core.mayReach
+import app.towline.engine.nat.mayReach
 import org.xbill.DNS.Address
 import java.io.Closeable
 import java.net.InetSocketAddress

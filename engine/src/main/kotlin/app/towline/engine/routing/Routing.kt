@@ -3,13 +3,13 @@ package app.towline.engine.routing
 import app.towline.engine.core.Loop
 import app.towline.engine.core.Meter
 import app.towline.engine.core.MobileNetwork
+import app.towline.engine.core.hasIpv6
 import app.towline.engine.dns.DnsConfig
 import app.towline.engine.dns.DnsState
 import app.towline.engine.dns.LookupResult
 import app.towline.engine.dns.Upstream
 import app.towline.engine.dns.testLookup
-import app.towline.engine.core.hasIpv6
-import app.towline.engine.core.mayReach
+import app.towline.engine.nat.mayReach
 import java.io.Closeable
 import java.net.InetAddress
 
