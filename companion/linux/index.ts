@@ -30,11 +30,15 @@ export function createLinuxPlatform(): Platform {
   }
 
   async function openAdapter(): Promise<Adapter> {
-    const tun = openTun(ADAPTER);
+    let mtu = Infinity;
+    const tun = openTun(ADAPTER, () => mtu);
     const setup = new TunnelSetup(monitor, rules, resolvConf);
     return {
       ...tun,
-      apply: (plan, change) => setup.apply(plan, change),
+      apply(plan, change) {
+        mtu = plan.mtu;
+        return setup.apply(plan, change);
+      },
       close: () => setup.close().finally(tun.close),
     };
   }

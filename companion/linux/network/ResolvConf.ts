@@ -3,10 +3,10 @@ import { open, realpath } from 'node:fs/promises';
 import { isIP } from 'node:net';
 import { basename, dirname } from 'node:path';
 import { containsCidr } from 'cidr-tools';
+import { createQueue } from '../../core/async';
 import { CompanionError } from '../../core/errors';
 import { readIfThere } from '../files';
 import { ipList } from '../tools';
-import { createTurns } from '../turns';
 import { gather } from './gather';
 import { readInterfaces, type Interface } from './links';
 import { adding, hiding, serversIn, withoutEdits } from './resolvConfText';
@@ -43,7 +43,7 @@ async function overwrite(text: string) {
 
 /** Keeps resolv.conf as we need it, also when a DHCP client writes it anew. */
 export class ResolvConf {
-  private readonly inTurn = createTurns();
+  private readonly inTurn = createQueue();
   // A failure here has no one to tell. The next change of plan reports it.
   private readonly rewritten = gather(() => this.update().catch(() => {}));
   private watchers: FSWatcher[] = [];

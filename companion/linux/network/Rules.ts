@@ -1,6 +1,6 @@
 import { existsSync } from 'node:fs';
+import { createQueue } from '../../core/async';
 import { ipBatch, ipList, tryIpBatch, type Family } from '../tools';
-import { createTurns } from '../turns';
 
 /** The routing table that holds the tunnel's routes. */
 export const TABLE = 47800;
@@ -30,7 +30,7 @@ export const families = (): Family[] => (existsSync('/proc/sys/net/ipv6') ? ['-4
 
 /** Our routing rules, which stand while there is a tunnel or a suppressed link. */
 export class Rules {
-  private readonly inTurn = createTurns();
+  private readonly inTurn = createQueue();
   private readonly installed: Record<Family, string[]> = { '-4': [], '-6': [] };
   private hasTunnel = false;
   private phoneSubnets: string[] = [];

@@ -1,9 +1,9 @@
 import { isIP } from 'node:net';
 import { isDeepStrictEqual } from 'node:util';
+import { createQueue } from '../../core/async';
 import { CompanionError } from '../../core/errors';
 import type { NetworkPlan, RouteChange, Unsubscribe } from '../../core/platform';
 import { ipBatch, ipList, tryIpBatch } from '../tools';
-import { createTurns } from '../turns';
 import { setIpv6Option } from './ipv6';
 import { ADAPTER } from './links';
 import type { Monitor } from './Monitor';
@@ -29,7 +29,7 @@ const routeCommands = (verb: string, ranges: string[]) => {
 
 /** Gives the adapter its addresses, routes and DNS. */
 export class TunnelSetup {
-  private readonly inTurn = createTurns();
+  private readonly inTurn = createQueue();
   private readonly subscriptions: Unsubscribe[];
   private plan: NetworkPlan | null = null;
   private isManaged = false;

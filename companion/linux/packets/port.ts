@@ -1,7 +1,7 @@
 import koffi from 'koffi';
 import type { AdapterPort } from '../../core/platform';
 import { checked, libc, mayRetry, Poll, POLLIN } from '../libc';
-import { HEADER_BYTES, takeFromKernel, type SegmentSizes } from './offload';
+import { finishInnerChecksum, HEADER_BYTES } from './offload';
 
 export const MAX_PACKET = 65535;
 /** Packets up to this length come at the highest rates, so their views are made only once. */
@@ -12,15 +12,14 @@ export interface TunHandle {
   device: number;
   /** An event descriptor that ends a wait. */
   alarm: number;
-  sizes: SegmentSizes;
 }
 
 /** The reading side of the adapter. Node's own `read` would throw at each empty queue, which is slow. */
-export function openPort({ device, alarm, sizes }: TunHandle): AdapterPort {
+export function openPort({ device, alarm }: TunHandle): AdapterPort {
   const memory = Buffer.alloc(HEADER_BYTES + MAX_PACKET);
   const address = koffi.address(memory);
-  const packet = memory.subarray(HEADER_BYTES);
-  const views = Array.from({ length: SMALL_PACKET + 1 }, (_, end) => packet.subarray(0, end));
+  const room = memory.subarray(HEADER_BYTES);
+  const views = Array.from({ length: SMALL_PACKET + 1 }, (_, end) => room.subarray(0, end));
   const poll = new Poll(POLLIN, [alarm, device]);
 
   return {
@@ -28,8 +27,9 @@ export function openPort({ device, alarm, sizes }: TunHandle): AdapterPort {
       const count = libc.read(device, address, memory.length);
       if (count < 0 && mayRetry()) return null;
       const length = checked('read', count) - HEADER_BYTES;
-      takeFromKernel(memory, packet, length, sizes);
-      return length <= SMALL_PACKET ? views[length] : packet.subarray(0, length);
+      const packet = length <= SMALL_PACKET ? views[length] : room.subarray(0, length);
+      finishInnerChecksum(memory, packet);
+      return packet;
     },
     wait() {
       poll.wait();

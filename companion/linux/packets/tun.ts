@@ -2,7 +2,7 @@ import { closeSync, constants, openSync, writevSync } from 'node:fs';
 import { CompanionError, type ProblemCode } from '../../core/errors';
 import type { Adapter } from '../../core/platform';
 import { checked, libc, NONBLOCK_CLOEXEC } from '../libc';
-import { createSegmentSizes, giveToKernel, HEADER_BYTES } from './offload';
+import { headerFor } from './offload';
 import { MAX_PACKET, type TunHandle } from './port';
 
 const TUNSETIFF = 0x400454ca;
@@ -41,12 +41,11 @@ function createDevice(name: string): number {
 }
 
 /** A TUN device, which lives exactly as long as this process holds it open. */
-export function openTun(name: string): Omit<Adapter, 'apply'> {
+export function openTun(name: string, mtu: () => number): Omit<Adapter, 'apply'> {
   const device = createDevice(name);
   const alarm = checked('eventfd', libc.eventfd(0, NONBLOCK_CLOEXEC));
-  const handle: TunHandle = { device, alarm, sizes: createSegmentSizes() };
-  const header = Buffer.alloc(HEADER_BYTES);
-  const parts: Buffer[] = [header, header];
+  const handle: TunHandle = { device, alarm };
+  const parts: Buffer[] = [];
   // A closed descriptor's number is soon another file's.
   let isOpen = true;
 
@@ -55,9 +54,9 @@ export function openTun(name: string): Omit<Adapter, 'apply'> {
     maxPacket: MAX_PACKET,
     write(packet) {
       if (!isOpen) return;
-      parts[1] = packet;
       try {
-        giveToKernel(header, packet, handle.sizes);
+        parts[0] = headerFor(packet, mtu());
+        parts[1] = packet;
         writevSync(device, parts);
       } catch {
         // Dropped, as on any network. The reading side notices a device that has gone.
