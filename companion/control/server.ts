@@ -17,14 +17,14 @@ const HEADERS = {
   'cache-control': 'no-store',
   connection: 'close',
   'content-security-policy':
-    "default-src 'self'; img-src data:; base-uri 'none'; form-action 'none'; frame-ancestors 'none'",
+    "default-src 'self'; base-uri 'none'; form-action 'none'; frame-ancestors 'none'",
   'cross-origin-resource-policy': 'same-origin',
   'x-content-type-options': 'nosniff',
 };
 
 export interface Asset {
   type: string;
-  body: Buffer;
+  body: Buffer | string;
 }
 
 interface ServerOptions {
