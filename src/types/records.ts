@@ -45,10 +45,12 @@ export const computerSchema = z.object({
 });
 export type Computer = z.infer<typeof computerSchema>;
 
-export const computerChangesSchema = computerSchema
-  .pick({ name: true, speedLimitKbps: true, monthlyCapBytes: true })
-  .partial();
-export type ComputerChanges = z.infer<typeof computerChangesSchema>;
+export const computerChoicesSchema = computerSchema.pick({
+  name: true,
+  speedLimitKbps: true,
+  monthlyCapBytes: true,
+});
+export type ComputerChanges = Partial<z.infer<typeof computerChoicesSchema>>;
 
 export const sessionSchema = z.object({
   id,
@@ -136,8 +138,11 @@ export const settingsSchema = z.object({
 });
 export type Settings = z.infer<typeof settingsSchema>;
 
-export const groupCredentialsSchema = z.object({ name: z.string(), passphrase: z.string() });
-export type GroupCredentials = z.infer<typeof groupCredentialsSchema>;
+/** Kept in the keychain. */
+export interface GroupCredentials {
+  name: string;
+  passphrase: string;
+}
 
 /** One storage key each. */
 export const recordSchemas = {

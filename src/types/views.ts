@@ -20,7 +20,7 @@ export interface Transports {
     | { state: 'failed'; cause: GroupFailure };
   /** `cable` is plugged in with Android's USB network sharing off. */
   usb: { state: 'unplugged' | 'cable' | 'ready' };
-  /** Null while the keychain refuses. */
+  /** Null without Wi-Fi Direct, and while the keychain refuses. */
   group: GroupCredentials | null;
 }
 
@@ -112,6 +112,8 @@ export type Notice = { id: string; dismissible: boolean } & (
         | 'background_refused'
         | 'dns_fallback'
         | 'dns_failing'
-        | 'usb_outside';
+        | 'usb_outside'
+        | 'battery'
+        | 'notifications_off';
     }
 );

@@ -3,10 +3,6 @@
 export type AmountProblem = 'empty' | 'not_a_number' | 'ambiguous';
 export type ParsedAmount = { ok: true; value: number } | { ok: false; cause: AmountProblem };
 
-/** Decimal, as in Android's own data usage. */
-export const DATA_UNITS = { MB: 1e6, GB: 1e9, TB: 1e12 } as const;
-export type DataUnit = keyof typeof DATA_UNITS;
-
 /** "1,500" is one and a half to some people and fifteen hundred to others. */
 const AMBIGUOUS = /^[1-9]\d{0,2}[.,]\d{3}$/;
 const PLAIN = /^(\d+[.,]?\d*|[.,]\d+)$/;
@@ -27,11 +23,4 @@ export function parseAmount(typed: string): ParsedAmount {
 export function amountToText(value: number, language: string): string {
   const text = value.toLocaleString(language, { useGrouping: false, maximumFractionDigits: 6 });
   return AMBIGUOUS.test(text) ? `${text}0` : text;
-}
-
-/** The largest unit in which the size is at least 1 and needs no more than two decimals. */
-export function unitFor(bytes: number): DataUnit {
-  const fits = (unit: DataUnit) =>
-    bytes >= DATA_UNITS[unit] && bytes % (DATA_UNITS[unit] / 100) === 0;
-  return (['TB', 'GB'] as const).find(fits) ?? 'MB';
 }

@@ -1,0 +1,4 @@
+export * from './computers';
+export * from './notices';
+export * from './sharing';
+export * from './usage';
