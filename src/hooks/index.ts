@@ -1,0 +1,3 @@
+export * from './reads';
+export { default as StoreProvider } from './StoreProvider';
+export * from './writes';
