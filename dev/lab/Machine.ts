@@ -68,6 +68,18 @@ export class Machine {
     await this.run('ip', ['-batch', '-'], { input: commands.join('\n') + '\n' });
   }
 
+  /** Makes the kernel a router that hides others behind its address on `device`. */
+  async masquerade(device: string): Promise<void> {
+    await this.run('sysctl', ['-q', 'net.ipv4.ip_forward=1', 'net.ipv6.conf.all.forwarding=1']);
+    await this.nft(`table inet nat {
+      chain out { type nat hook postrouting priority 100; oifname "${device}" masquerade; }
+    }`);
+  }
+
+  async nft(rules: string): Promise<void> {
+    await this.run('nft', ['-f', '-'], { input: `${rules}\n` });
+  }
+
   /** Where this process finds one of the machine's files. */
   path(file: string): string {
     return join(`/proc/${this.held.pid}/root`, file);

@@ -1,17 +1,18 @@
 import type { Socket } from 'node:net';
 import dns, { type Answer, type Question } from 'dns-packet';
+import { TEST_NAME } from '../../../src/utils/dnsInput';
 import { DOMAIN, SERVER, SERVER_V6 } from '../addresses';
 
 const FORMAT_ERROR = 1;
 const NO_SUCH_NAME = 3;
 
 function records({ name, type }: Question): Answer[] | null {
-  if (!`.${name.toLowerCase()}`.endsWith(`.${DOMAIN}`)) return null;
+  if (name !== TEST_NAME && !`.${name.toLowerCase()}`.endsWith(`.${DOMAIN}`)) return null;
   if (type !== 'A' && type !== 'AAAA') return [];
   return [{ name, type, ttl: 60, data: type === 'A' ? SERVER : SERVER_V6 }];
 }
 
-/** Knows example.test and every name under it, and no other. */
+/** Knows example.test with every name under it, and the name that the DNS screen tests. */
 export function answerQuery(message: Buffer): Buffer {
   try {
     const { id, questions = [] } = dns.decode(message);
