@@ -2,7 +2,8 @@ import { createHash } from 'node:crypto';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { writeFile } from 'atomically';
-import { build } from 'esbuild';
+import { build, type OutputFile } from 'esbuild';
+import { bundleWindow } from './bundleWindow';
 
 const root = fileURLToPath(new URL('..', import.meta.url));
 
@@ -18,8 +19,12 @@ interface BundleOptions {
 }
 
 /** Bundles each entry to NAME.mjs, and gives the folder. Parallel calls write the same bytes atomically. */
-export async function bundleEntries(entryPoints: Record<string, string>, outdir?: string) {
-  const { outputFiles } = await build({
+export async function bundleEntries(
+  entryPoints: Record<string, string>,
+  outdir?: string,
+  beside: OutputFile[] = [],
+) {
+  const built = await build({
     absWorkingDir: root,
     entryPoints,
     outdir: root,
@@ -32,6 +37,7 @@ export async function bundleEntries(entryPoints: Record<string, string>, outdir?
     banner: { js: REQUIRE },
     write: false,
   });
+  const outputFiles = [...built.outputFiles, ...beside];
   const hash = createHash('sha256');
   for (const file of outputFiles) hash.update(file.contents);
   const folder = outdir ?? path.join(root, '.cache/companion', hash.digest('hex').slice(0, 16));
@@ -46,5 +52,8 @@ export async function bundleEntries(entryPoints: Record<string, string>, outdir?
 /** Gives the path of the program's main file. */
 export async function bundleCompanion({ entry = 'companion/main.ts', outdir }: BundleOptions = {}) {
   const pumpWorker = path.join(path.dirname(entry), 'pumpWorker.ts');
-  return path.join(await bundleEntries({ towline: entry, pumpWorker }, outdir), 'towline.mjs');
+  return path.join(
+    await bundleEntries({ towline: entry, pumpWorker }, outdir, await bundleWindow()),
+    'towline.mjs',
+  );
 }

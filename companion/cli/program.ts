@@ -7,6 +7,7 @@ import { pair } from './commands/pair';
 import { forget, join, search } from './commands/phones';
 import { cleanUp, runService, setService } from './commands/service';
 import { status } from './commands/status';
+import { showWindow } from './commands/window';
 import type { Context } from './context';
 
 /** A name or a fingerprint works without quotes. */
@@ -34,6 +35,7 @@ export async function runProgram(context: Context, args: string[]): Promise<numb
   const command = (usage: string, parent = program) =>
     parent.command(usage).description(t(`cli.help.command.${usage.split(' ')[0]}`));
 
+  command('window').action(() => start(showWindow(context)));
   command('pair [address]')
     .option('--name <name>', t('cli.help.name'))
     .action((address, { name }) => start(pair(context, { address, name })));

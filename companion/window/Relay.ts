@@ -13,6 +13,7 @@ export interface Instances {
   find(): Promise<RemoteController | null>;
   /** Makes this process the instance, or throws `already_running`. */
   start(): Promise<Controller>;
+  expectsService(): Promise<boolean>;
 }
 
 /**
@@ -25,6 +26,8 @@ export class Relay implements Controller {
   private current!: Controller;
   private readonly listeners = new Set<(status: Status) => void>();
   private moving = Promise.resolve();
+  /** Switching the service on or off must not leave the computer offline. */
+  private staysConnected = false;
   private closed = false;
 
   private constructor(
@@ -47,7 +50,16 @@ export class Relay implements Controller {
 
   async run(command: Command): Promise<void> {
     await this.moving;
-    await this.current.run(command);
+    if (command.type !== 'setService') return this.current.run(command);
+    this.staysConnected = this.status().connection.state !== 'off';
+    try {
+      await this.current.run(command);
+    } catch (error) {
+      // A service that is told to stop may be gone before it can answer.
+      if (toProblem(error).code === 'not_running') return;
+      this.staysConnected = false;
+      throw error;
+    }
   }
 
   async close(): Promise<void> {
@@ -73,28 +85,26 @@ export class Relay implements Controller {
   private follow(instance: Controller | RemoteController) {
     this.current = instance;
     this.isOwner = !('ended' in instance);
-    let { serviceEnabled } = instance.status();
-    let staysConnected = false;
+    let wasEnabled = instance.status().serviceEnabled;
 
     const moveOn = () => {
       unsubscribe();
-      if (!this.closed)
-        this.moving = this.move(serviceEnabled, staysConnected).catch(this.onFailure);
+      if (!this.closed) this.moving = this.move().catch(this.onFailure);
     };
     const unsubscribe = instance.subscribe((status) => {
       this.publish(status);
-      if (status.serviceEnabled === serviceEnabled) return;
-      serviceEnabled = status.serviceEnabled;
-      staysConnected = status.connection.state !== 'off';
-      if (serviceEnabled && this.isOwner) moveOn();
+      if (this.isOwner && status.serviceEnabled && !wasEnabled) moveOn();
+      wasEnabled = status.serviceEnabled;
     });
     if ('ended' in instance) void instance.ended.then(moveOn);
     this.publish(instance.status());
   }
 
-  private async move(toService: boolean, staysConnected: boolean) {
+  private async move() {
+    const { staysConnected } = this;
+    this.staysConnected = false;
     await this.current.close();
-    await this.attach(toService ? SERVICE_START_MS : 0);
+    await this.attach((await this.instances.expectsService()) ? SERVICE_START_MS : 0);
     if (staysConnected && this.isOwner && !this.closed)
       await this.current.run({ type: 'connect', wait: true });
   }

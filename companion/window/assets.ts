@@ -51,8 +51,8 @@ const markSvg = (color: string) =>
 <path d="${mark.line}${mark.ring}" fill="none" stroke="${color}" stroke-width="${mark.strokeWidth}"/>
 </svg>`;
 
-/** Everything that the page loads. What was bundled lies in a folder beside the program. */
-export async function loadAssets(): Promise<Map<string, Asset>> {
+/** Everything that the page loads. `folder` holds what was bundled. */
+export async function loadAssets(folder: URL): Promise<Map<string, Asset>> {
   const assets = new Map<string, Asset>([
     ['/', { type: 'text/html', body: PAGE }],
     ['/tokens.css', { type: 'text/css', body: tokensCss() }],
@@ -61,7 +61,7 @@ export async function loadAssets(): Promise<Map<string, Asset>> {
   for (const [name, type] of Object.entries(BUNDLED))
     assets.set(`/${name}`, {
       type,
-      body: await readFile(new URL(`window/${name}`, import.meta.url)),
+      body: await readFile(new URL(name, folder)),
     });
   return assets;
 }

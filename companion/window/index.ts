@@ -11,7 +11,7 @@ const FIRST_PAGE_MS = 180_000;
 const RELOAD_MS = 5000;
 
 interface WindowOptions {
-  platform: Pick<Platform, 'instanceFile' | 'lockInstance' | 'openBrowser'>;
+  platform: Pick<Platform, 'instanceFile' | 'lockInstance' | 'openBrowser' | 'service'>;
   /** Makes this process the running instance, or throws `already_running`. */
   startInstance(): Promise<Controller>;
   stop: AbortSignal;
@@ -26,10 +26,14 @@ function isNeeded(relay: Relay): boolean {
 
 /** Shows the window. Resolves once no page is open and this process carries no connection. */
 export async function openWindow({ platform, startInstance, stop }: WindowOptions): Promise<void> {
-  const assets = await loadAssets();
+  const assets = await loadAssets(new URL('window/', import.meta.url));
   const ending = deferred<{ error?: unknown }>();
   const relay = await Relay.open(
-    { find: () => findInstance(platform), start: startInstance },
+    {
+      find: () => findInstance(platform),
+      start: startInstance,
+      expectsService: () => platform.service.isEnabled(),
+    },
     (error) => ending.resolve({ error }),
   );
 

@@ -29,7 +29,7 @@ export function createNetwork(api: Api, suppressed: PrivateFile): Network {
       return watchInterfaces(api, (interfaces) => {
         const before = known;
         known = toLinks(interfaces);
-        if (before && !isDeepStrictEqual(before, known)) listener();
+        if (!isDeepStrictEqual(before, known)) listener();
       });
     },
     dial: dialWithNode,
