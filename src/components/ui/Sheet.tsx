@@ -5,7 +5,7 @@ import BottomSheet, {
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Overlay } from '../../contexts/OverlayContext';
 import { themedStyles } from '../../contexts/ThemeContext';
@@ -26,6 +26,8 @@ interface SheetProps {
   children(close: () => void): ReactNode;
 }
 
+const SLIDE_MS = 220;
+
 const Handle = () => <View style={useStyles().handle} />;
 
 /** A bottom sheet, which opens when it is mounted. */
@@ -36,9 +38,9 @@ const Sheet = ({ title, dirty = false, onClosed, children }: SheetProps) => {
   const confirmDiscard = useConfirmDiscard();
   const sheet = useRef<BottomSheet>(null);
   const [room, setRoom] = useState<number>();
-  const timing = useBottomSheetTimingConfigs({ duration: 220 });
-  const index = useSharedValue(-1);
-  const fade = useAnimatedStyle(() => ({ opacity: index.value + 1 }), [index]);
+  const timing = useBottomSheetTimingConfigs({ duration: SLIDE_MS });
+  const [leaving, setLeaving] = useState(false);
+  const fade = { opacity: room && !leaving ? 1 : 0, transitionProperty: 'opacity', transitionDuration: SLIDE_MS } as const;
 
   const close = () => {
     Keyboard.dismiss();
@@ -62,7 +64,9 @@ const Sheet = ({ title, dirty = false, onClosed, children }: SheetProps) => {
         accessible={false}
         accessibilityRole={null}
         accessibilityLabel={null}
-        animatedIndex={index}
+        onAnimate={(_, to) => setLeaving(to < 0)}
+ enableOverDrag={false}
+ overDragResistanceFactor={0}
         animationConfigs={timing}
         maxDynamicContentSize={room && room - insets.top - size.header}
         // The app's root already shrinks to the room above the keyboard.
