@@ -2,7 +2,7 @@ import { randomBytes } from 'node:crypto';
 import * as z from 'zod/mini';
 import { fingerprintOf, KEY_BYTES, KeyPair } from '../protocol/keys';
 import { groupSchema, keySchema, transportPrefSchema } from '../protocol/messages';
-import { createQueue } from './async';
+import { createQueue } from '../../src/utils/queue';
 import { CompanionError, toError, type ProblemCode } from './errors';
 import type { PrivateFile } from './platform';
 import type { PairedPhone } from './status';

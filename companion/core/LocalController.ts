@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
-import { createQueue } from './async';
+import { createQueue } from '../../src/utils/queue';
 import type { Command, Controller } from './commands';
 import { Connection } from './Connection';
 import { CompanionError, toError, toProblem } from './errors';

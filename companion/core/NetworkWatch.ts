@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
-import { coalesced } from './async';
+import { coalesced } from '../../src/utils/queue';
 import { SILENCE_MS } from './Link';
 import type { Network, NetworkLink, Unsubscribe } from './platform';
 

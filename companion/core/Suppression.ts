@@ -1,4 +1,4 @@
-import { coalesced } from './async';
+import { coalesced } from '../../src/utils/queue';
 import { toProblem, type Problem } from './errors';
 import { candidatesOn, type Candidate } from './finding/candidates';
 import type { Parts } from './parts';

@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { ByteCount } from '../../src/types/engine';
-import { coalesced } from './async';
+import { coalesced } from '../../src/utils/queue';
 import { CompanionError, toError } from './errors';
 import type { Parts } from './parts';
 import type { Adapter, NetworkPlan } from './platform';

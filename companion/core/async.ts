@@ -55,24 +55,3 @@ export function withDeadline<T>(
     return task(scope.signal).finally(() => clearTimeout(timer));
   });
 }
-
-/** Runs of `task` never overlap, and all calls made during one run share the next. */
-export function coalesced(task: () => Promise<void>): () => Promise<void> {
-  let last = Promise.resolve();
-  let queued = false;
-  const start = () => {
-    queued = false;
-    return task();
-  };
-  return () => {
-    if (!queued) last = last.then(start, start);
-    queued = true;
-    return last;
-  };
-}
-
-/** Gives a function that runs its tasks one after another. */
-export function createQueue() {
-  let last: Promise<unknown> = Promise.resolve();
-  return <T>(task: () => Promise<T>): Promise<T> => (last = last.then(task, task));
-}

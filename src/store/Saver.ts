@@ -4,7 +4,7 @@ import { openRecordStorage, RECORD_NAMES, type RecordStorage } from '../services
 import { Failure } from '../types/failure';
 import type { RecordName, Records } from '../types/records';
 import { failAs } from './command';
-import { createQueue } from './queue';
+import { createQueue } from '../utils/queue';
 import { reducer, type State } from './reducer';
 import { recordsOpened } from './slices/events';
 import { saveEnded } from './slices/storageSlice';

@@ -2,7 +2,7 @@ import type { ThunkAction, ThunkDispatch, UnknownAction } from '@reduxjs/toolkit
 import type { z } from 'zod';
 import type { Services } from '../services';
 import { Failure, type FailureReason } from '../types/failure';
-import type { Queue } from './queue';
+import type { Queue } from '../utils/queue';
 import type { State } from './reducer';
 import type { Saver } from './Saver';
 

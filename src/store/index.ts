@@ -4,7 +4,7 @@ import type { Dispatch, Tools } from './command';
 import { startUp } from './commands/storage';
 import { listenFromLaunch, listenWithRecords } from './listeners';
 import { createScope } from './listeners/scope';
-import { createQueue } from './queue';
+import { createQueue } from '../utils/queue';
 import { reducer, type State } from './reducer';
 import { Saver } from './Saver';
 

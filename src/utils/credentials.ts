@@ -13,3 +13,6 @@ export const newGroupCredentials = (): GroupCredentials => ({
 
 /** Any 32 random bytes are an X25519 private key. */
 export const newPrivateKey = (): string => z.util.uint8ArrayToBase64(random(32));
+
+/** Also true of the names that this phone had before a renewal. */
+export const isOwnGroupName = (name: string): boolean => /^DIRECT-\w\w-Towline-/.test(name);

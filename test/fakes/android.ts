@@ -7,7 +7,7 @@ import type {
   System,
 } from '../../src/services';
 import type { DeviceInfo, Grant, Permission, SettingsPage } from '../../src/types/device';
-import { Listeners } from './Listeners';
+import { Listeners } from '../../src/utils/Listeners';
 
 const allGranted = (): Record<Permission, Grant> => ({
   nearby: 'granted',

@@ -10,7 +10,7 @@ import type {
   Transport,
 } from '../../src/types/engine';
 import { addCounts, NO_BYTES, sumCounts, totalOf } from '../../src/utils/usage';
-import { Listeners } from './Listeners';
+import { Listeners } from '../../src/utils/Listeners';
 
 type SessionEvent = Extract<EngineEvent, { type: 'session' }>;
 

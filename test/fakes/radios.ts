@@ -1,6 +1,6 @@
 import type { Uplink, Usb, WifiDirect } from '../../src/services';
 import type { Group, GroupFailure, GroupStatus, UsbStatus } from '../../src/types/device';
-import { Listeners } from './Listeners';
+import { Listeners } from '../../src/utils/Listeners';
 
 export class FakeUplink implements Uplink {
   private up = true;

@@ -1,5 +1,5 @@
 import { PORT } from '../../protocol/handshake';
-import { createQueue } from '../async';
+import { createQueue } from '../../../src/utils/queue';
 import type { Platform } from '../platform';
 
 const REMOTE = `tcp:${PORT}`;

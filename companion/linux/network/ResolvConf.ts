@@ -3,7 +3,7 @@ import { open, realpath } from 'node:fs/promises';
 import { isIP } from 'node:net';
 import { basename, dirname } from 'node:path';
 import { containsCidr } from 'cidr-tools';
-import { createQueue } from '../../core/async';
+import { createQueue } from '../../../src/utils/queue';
 import { CompanionError } from '../../core/errors';
 import { readIfThere } from '../files';
 import { ipList } from '../tools';

@@ -1,5 +1,5 @@
 import { existsSync } from 'node:fs';
-import { createQueue } from '../../core/async';
+import { createQueue } from '../../../src/utils/queue';
 import { ipBatch, ipList, tryIpBatch, type Family } from '../tools';
 
 /** The routing table that holds the tunnel's routes. */

@@ -1,6 +1,6 @@
 import { isIP } from 'node:net';
 import { isDeepStrictEqual } from 'node:util';
-import { createQueue } from '../../core/async';
+import { createQueue } from '../../../src/utils/queue';
 import { CompanionError } from '../../core/errors';
 import type { NetworkPlan, RouteChange, Unsubscribe } from '../../core/platform';
 import { ipBatch, ipList, tryIpBatch } from '../tools';

@@ -1,5 +1,3 @@
-import type { Unsubscribe } from '../../src/services';
-
 export class Listeners<Value> {
   private readonly listeners = new Set<(value: Value) => void>();
 
@@ -7,7 +5,7 @@ export class Listeners<Value> {
     return this.listeners.size === 0;
   }
 
-  readonly add = (listener: (value: Value) => void): Unsubscribe => {
+  readonly add = (listener: (value: Value) => void) => {
     this.listeners.add(listener);
     return () => void this.listeners.delete(listener);
   };

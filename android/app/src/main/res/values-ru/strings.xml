@@ -1,0 +1,3 @@
+<resources>
+    <string name="stop">Остановить</string>
+</resources>
