@@ -4,7 +4,12 @@ import path from 'node:path';
 import { execa } from 'execa';
 import { version } from '../package.json';
 
-const SECRETS = ['TOWLINE_KEYSTORE_FILE', 'TOWLINE_KEYSTORE_PASSWORD', 'TOWLINE_KEY_ALIAS', 'TOWLINE_KEY_PASSWORD'];
+const SECRETS = [
+  'TOWLINE_KEYSTORE_FILE',
+  'TOWLINE_KEYSTORE_PASSWORD',
+  'TOWLINE_KEY_ALIAS',
+  'TOWLINE_KEY_PASSWORD',
+];
 
 function fail(message: string): never {
   console.error(message);
@@ -26,5 +31,9 @@ await execa(path.join(android, 'gradlew'), ['assembleRelease', '-PapkForEachAbi'
 const built = path.join(android, 'app/build/outputs/apk/release');
 for (const name of readdirSync(built)) {
   const abi = /^app-(.+)-release\.apk$/.exec(name)?.[1];
-  if (abi) cpSync(path.join(built, name), path.join(android, `../dist/towline-${version}-android-${abi}.apk`));
+  if (abi)
+    cpSync(
+      path.join(built, name),
+      path.join(android, `../dist/towline-${version}-android-${abi}.apk`),
+    );
 }

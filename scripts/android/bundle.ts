@@ -8,13 +8,21 @@ export const ROOT = path.join(import.meta.dirname, '../..');
 export async function bundleApp(folder: string) {
   const bundle = path.join(folder, 'app.js');
   const map = `${bundle}.map`;
-  await execa({ cwd: ROOT, preferLocal: true })`react-native bundle --platform android --dev false --minify false
+  await execa({
+    cwd: ROOT,
+    preferLocal: true,
+  })`react-native bundle --platform android --dev false --minify false
     --entry-file index.js --bundle-output ${bundle} --sourcemap-output ${map}`;
   const { sources }: { sources: string[] } = JSON.parse(await readFile(map, 'utf8'));
-  return { bundle, sources: sources.map((source) => path.relative(ROOT, path.resolve(ROOT, source))) };
+  return {
+    bundle,
+    sources: sources.map((source) => path.relative(ROOT, path.resolve(ROOT, source))),
+  };
 }
 
 /** The folders of the npm packages that these sources belong to. */
 export const packagesOf = (sources: string[]) => [
-  ...new Set(sources.flatMap((source) => /^.*node_modules\/(@[^/]+\/)?[^/]+/.exec(source)?.[0] ?? [])),
+  ...new Set(
+    sources.flatMap((source) => /^.*node_modules\/(@[^/]+\/)?[^/]+/.exec(source)?.[0] ?? []),
+  ),
 ];

@@ -1,0 +1,2 @@
+export const SYSTEMS = ['linux', 'windows'] as const;
+export type System = (typeof SYSTEMS)[number];
