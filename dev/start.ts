@@ -5,20 +5,20 @@ import { PORT } from '../companion/protocol/handshake';
 import { LOOPBACK_USB } from './host';
 import { buildHost } from './host/build';
 import { startWorkbench } from './workbench/server';
-import { servePage } from './workbench/server/page';
+import { PAGE_PORT, servePage } from './workbench/server/page';
 
-async function checkPort() {
-  const probe = createServer().listen(PORT, LOOPBACK_USB);
+async function checkPort(port: number) {
+  const probe = createServer().listen(port, LOOPBACK_USB);
   await once(probe, 'listening').catch(() => {
     throw new Error(
-      `Port ${PORT} is busy: stop the other "npm run dev", or the program that has it.`,
+      `Port ${port} is busy: stop the other "npm run dev", or the program that has it.`,
     );
   });
   await once(probe.close(), 'close');
 }
 
 try {
-  await checkPort();
+  for (const port of [PORT, PAGE_PORT]) await checkPort(port);
   await buildHost({
     onBuild: () => console.log('Building the engine, which takes about a minute.'),
   });

@@ -13,6 +13,8 @@ export class Computer extends Machine {
   id = '';
   /** The latest `towline connect`. */
   companion?: Program;
+  /** All that `towline connect` has printed. */
+  said = '';
 
   constructor(
     namespace: Namespace,
@@ -47,6 +49,8 @@ export class Computer extends Machine {
   /** Starts the companion and waits until it carries traffic. */
   async connect(args: string[] = []): Promise<void> {
     this.companion = this.towline(['connect', ...args]);
+    for (const stream of [this.companion.stdout, this.companion.stderr])
+      stream.on('data', (text) => (this.said += text));
     await printed(this.companion, /^Connected/m);
     await until(`the session of ${this.name}`, () => this.phone.isActive(this.id));
   }

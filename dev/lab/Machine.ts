@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { join } from 'node:path';
 import { execa, type Options } from 'execa';
+import { startProbes, type Probes } from './probes';
 
 /** What a caller may set. Output stays text. */
 export type RunOptions = Pick<Options, 'input' | 'env' | 'timeout' | 'reject'>;
@@ -34,6 +35,8 @@ export class Machine {
   readonly namespace: string;
   /** Put before a command to run it on this machine. The command keeps the process id. */
   readonly prefix: string[];
+
+  private started?: Probes;
 
   constructor(private readonly held: Namespace) {
     this.namespace = held.name;
@@ -78,6 +81,11 @@ export class Machine {
 
   async nft(rules: string): Promise<void> {
     await this.run('nft', ['-f', '-'], { input: `${rules}\n` });
+  }
+
+  /** Small clients that run on this machine, in one process that starts at the first use. */
+  get probes(): Probes {
+    return (this.started ??= startProbes(this.prefix));
   }
 
   /** Where this process finds one of the machine's files. */

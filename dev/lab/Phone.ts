@@ -12,8 +12,9 @@ import {
   type State,
   type Store,
 } from '../../src/store';
-import { createQueue } from '../../src/store/queue';
+import { createQueue } from '../../src/utils/queue';
 import type { Clock, Engine } from '../../src/services';
+import { sumCounts, totalOf } from '../../src/utils/usage';
 import { createFakeServices, type FakeServices } from '../../test/fakes';
 import { startHost, type Host, type HostNetwork } from '../host';
 import { MOBILE, MOBILE_V6, SERVER } from './addresses';
@@ -84,6 +85,21 @@ export class Phone extends Machine {
   /** Today's bytes, as the app shows them. */
   get used(): number {
     return selectAllowances(this.state).daily.used;
+  }
+
+  /** Gives the engine's own count of this run, once the app has had it too. */
+  async counted(): Promise<number> {
+    const { engine } = this.host;
+    let isFresh = false;
+    return new Promise((resolve) => {
+      const unsubscribe = engine.subscribe((event) => {
+        isFresh ||= event.type === 'ready';
+        if (!isFresh || event.type !== 'counters') return;
+        unsubscribe();
+        resolve(totalOf(sumCounts(Object.values(event.computers))));
+      });
+      engine.send({ type: 'sync' });
+    });
   }
 
   until<T>(what: string, pick: (state: State) => T, seconds?: number) {

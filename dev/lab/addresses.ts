@@ -7,6 +7,13 @@ export const SERVERS = [SERVER, SECOND_SERVER, SERVER_V6];
 
 export const DOMAIN = 'example.test';
 export const ECHO_PORT = 7;
+/** Over UDP, puts the sender's port in the first two bytes and sends the datagram back. */
+export const MIRROR_PORT = 8;
+/** Over TCP, accepts, and then neither reads nor closes. */
+export const DEAF_PORT = 9;
+/** Over TCP, waits for the end of input and a second more, and then sends `LATE_BYTES` of the pattern. */
+export const LATE_PORT = 10;
+export const LATE_BYTES = 5_000_000;
 
 /** The two ends of the phone's mobile data. */
 export const MOBILE = '198.51.100.2';

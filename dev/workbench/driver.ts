@@ -11,7 +11,10 @@ export function launchChromium() {
   const [executablePath] = BROWSERS.flatMap((name) => which.sync(name, { nothrow: true }) ?? []);
   if (!executablePath) throw new Error('Install Chromium, and put "chromium" on your PATH.');
   // Skia draws through WebGL, and nothing but loopback is to be reached.
-  const args = ['--enable-unsafe-swiftshader', '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1'];
+  const args = [
+    '--enable-unsafe-swiftshader',
+    '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
+  ];
   return chromium.launch({ executablePath, args });
 }
 
@@ -19,8 +22,15 @@ export type DrivenWorkbench = Awaited<ReturnType<typeof openWorkbench>>;
 
 /** With a viewport, the phone fills the page and there is no panel. */
 export async function openWorkbench(options: BrowserContextOptions = {}) {
-  const [browser, server] = await Promise.all([launchChromium(), serveBuiltPage().then((pages) => startWorkbench(pages, { enginePort: 0 }))]);
-  const page = await browser.newPage({ viewport: { width: 1100, height: 920 }, locale: 'en-US', ...options });
+  const [browser, server] = await Promise.all([
+    launchChromium(),
+    serveBuiltPage().then((pages) => startWorkbench(pages, { enginePort: 0 })),
+  ]);
+  const page = await browser.newPage({
+    viewport: { width: 1100, height: 920 },
+    locale: 'en-US',
+    ...options,
+  });
   /** All that the page has logged or thrown. */
   const logged: string[] = [];
   page.on('console', (message) => message.type() === 'error' && logged.push(message.text()));
@@ -32,10 +42,12 @@ export async function openWorkbench(options: BrowserContextOptions = {}) {
   const button = (name: string | RegExp) => phone.getByRole('button', { name, exact: true });
   const tap = (name: string | RegExp) => button(name).click();
   const tab = (name: string) => phone.getByRole('tab', { name }).click();
-  const see = (text: string | RegExp) => phone.getByText(text, { exact: true }).filter({ visible: true }).first().waitFor();
+  const see = (text: string | RegExp) =>
+    phone.getByText(text, { exact: true }).filter({ visible: true }).first().waitFor();
 
   /** Calls a method of the page's `Bench`. */
-  const bench = (method: string, ...args: unknown[]) => phone.evaluate(`bench.${method}(...${JSON.stringify(args)})`);
+  const bench = (method: string, ...args: unknown[]) =>
+    phone.evaluate(`bench.${method}(...${JSON.stringify(args)})`);
 
   async function reloading(action: () => Promise<unknown>) {
     await Promise.all([page.waitForEvent('framenavigated'), action()]);
@@ -51,7 +63,12 @@ export async function openWorkbench(options: BrowserContextOptions = {}) {
   async function pair(setup: Partial<ComputerSetup> & { name: string }) {
     await tap('Pair new computer');
     await see('Waiting for a computer');
-    const id = await server.computers.add({ os: 'linux', link: 'wifi_direct', trafficKbps: 0, ...setup });
+    const id = await server.computers.add({
+      os: 'linux',
+      link: 'wifi_direct',
+      trafficKbps: 0,
+      ...setup,
+    });
     await tap('Approve');
     await server.computers.act(id, 'confirm');
     await tap('Done');
@@ -59,8 +76,20 @@ export async function openWorkbench(options: BrowserContextOptions = {}) {
   }
 
   return {
-    server, page, phone, logged, button, tap, tab, see, bench, reloading, onboard, pair,
-    loadDemo: (size: string) => reloading(() => phone.evaluate(`bench.loadDemo('${size}', store.getState())`)),
+    server,
+    page,
+    phone,
+    logged,
+    button,
+    tap,
+    tab,
+    see,
+    bench,
+    reloading,
+    onboard,
+    pair,
+    loadDemo: (size: string) =>
+      reloading(() => phone.evaluate(`bench.loadDemo('${size}', store.getState())`)),
     close: () => browser.close().then(server.close),
   };
 }

@@ -43,7 +43,11 @@ export async function tourFirstRun(workbench: DrivenWorkbench, language: Languag
 }
 
 /** Every screen and sheet of a phone in use, from Home and back to it. */
-export async function tourScreens({ phone, tap, tab, see }: DrivenWorkbench, language: Language, visit: Visit) {
+export async function tourScreens(
+  { phone, tap, tab, see }: DrivenWorkbench,
+  language: Language,
+  visit: Visit,
+) {
   const words = translations[language];
   const row = (title: string) => phone.getByRole('button', { name: title }).first().click();
   const back = () => tap(words.common.back);

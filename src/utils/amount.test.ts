@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { amountToText, DATA_UNITS, parseAmount, unitFor } from './amount';
+import { amountToText, parseAmount } from './amount';
 
 test.each([
   ['1,5', 1.5],
@@ -42,7 +42,7 @@ test('a stored size comes back from its form unchanged, in every language', () =
     .map(([digits, zeros]) => digits * 10 ** zeros);
   fc.assert(
     fc.property(sizes, fc.constantFrom('en', 'ru', 'uk'), (bytes, language) => {
-      const size = DATA_UNITS[unitFor(bytes)];
+      const size = 1e6;
       const parsed = parseAmount(amountToText(bytes / size, language));
       expect(parsed.ok && Math.round(parsed.value * size)).toBe(bytes);
     }),

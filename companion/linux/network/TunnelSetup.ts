@@ -20,11 +20,15 @@ function checkAddresses({ ipv4, ipv6, gateway, dns }: NetworkPlan, { add, remove
     throw new CompanionError('link_error');
 }
 
-const routeCommands = (verb: string, ranges: string[]) => {
+/** Without an IPv6 address of ours, programs would send from another network's and wait in vain. */
+const routeCommands = (verb: string, ranges: string[], { ipv6 }: NetworkPlan) => {
   const supported = families();
   return ranges
     .filter((range) => supported.includes(familyOf(range)))
-    .map((range) => `route ${verb} ${range} dev ${ADAPTER} table ${TABLE}`);
+    .map((range) =>
+      ipv6 || familyOf(range) === '-4' ? `${range} dev ${ADAPTER}` : `unreachable ${range}`,
+    )
+    .map((route) => `route ${verb} ${route} table ${TABLE}`);
 };
 
 /** Gives the adapter its addresses, routes and DNS. */
@@ -62,8 +66,10 @@ export class TunnelSetup {
       const onlyRoutes = isDeepStrictEqual({ ...last, routes: [] }, { ...plan, routes: [] });
       if (!onlyRoutes)
         await Promise.all([this.setAddresses(plan, last), this.rules.setTunnel(true)]);
-      await ipBatch(routeCommands('replace', change.add));
-      await tryIpBatch(routeCommands('delete', change.remove));
+      await ipBatch(
+        routeCommands('replace', plan.ipv6 === last?.ipv6 ? change.add : plan.routes, plan),
+      );
+      await tryIpBatch(routeCommands('delete', change.remove, last ?? plan));
       if (!onlyRoutes) await this.setDns(plan);
       this.plan = plan;
     });

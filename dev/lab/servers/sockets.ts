@@ -1,11 +1,15 @@
 import { createSocket } from 'node:dgram';
 import { createServer, isIPv6, type Socket } from 'node:net';
 
-export function serveUdp(address: string, port: number, reply: (message: Buffer) => Buffer) {
+export function serveUdp(
+  address: string,
+  port: number,
+  reply: (message: Buffer, fromPort: number) => Buffer,
+) {
   const socket = createSocket(isIPv6(address) ? 'udp6' : 'udp4');
   // The callback takes the error of a sender that has gone.
   socket.on('message', (message, from) =>
-    socket.send(reply(message), from.port, from.address, () => {}),
+    socket.send(reply(message, from.port), from.port, from.address, () => {}),
   );
   return socket.bind(port, address);
 }

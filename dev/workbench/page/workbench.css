@@ -6,7 +6,8 @@
   --secondary: light-dark(#536471, #8b98a5);
   background: light-dark(#f9fafb, #0a0a0a);
   font:
-    14px/20px Roboto, system-ui,
+    14px/20px Roboto,
+    system-ui,
     sans-serif;
 }
 body {

@@ -2,6 +2,9 @@ import type { Server } from 'node:http';
 import { join } from 'node:path';
 import { build, createServer, preview, type InlineConfig } from 'vite';
 
+/** Fixed, since the browser keeps the phone's storage by address. */
+export const PAGE_PORT = 4780;
+
 const REPOSITORY = join(import.meta.dirname, '../../..');
 const root = join(import.meta.dirname, '../page');
 const host = '127.0.0.1';
@@ -42,7 +45,7 @@ function configFor(isDev: boolean): InlineConfig {
     },
     server: {
       host,
-      port: 4780,
+      port: PAGE_PORT,
       fs: { allow: [REPOSITORY] },
       watch: { ignored: ['**/.cache/**', '**/target/**'] },
     },

@@ -40,7 +40,11 @@ const Sheet = ({ title, dirty = false, onClosed, children }: SheetProps) => {
   const [room, setRoom] = useState<number>();
   const timing = useBottomSheetTimingConfigs({ duration: SLIDE_MS });
   const [leaving, setLeaving] = useState(false);
-  const fade = { opacity: room && !leaving ? 1 : 0, transitionProperty: 'opacity', transitionDuration: SLIDE_MS } as const;
+  const fade = {
+    opacity: room && !leaving ? 1 : 0,
+    transitionProperty: 'opacity',
+    transitionDuration: SLIDE_MS,
+  } as const;
 
   const close = () => {
     Keyboard.dismiss();
@@ -65,8 +69,8 @@ const Sheet = ({ title, dirty = false, onClosed, children }: SheetProps) => {
         accessibilityRole={null}
         accessibilityLabel={null}
         onAnimate={(_, to) => setLeaving(to < 0)}
- enableOverDrag={false}
- overDragResistanceFactor={0}
+        enableOverDrag={false}
+        overDragResistanceFactor={0}
         animationConfigs={timing}
         maxDynamicContentSize={room && room - insets.top - size.header}
         // The app's root already shrinks to the room above the keyboard.

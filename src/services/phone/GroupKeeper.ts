@@ -37,7 +37,10 @@ export class GroupKeeper implements WifiDirect {
   ) {
     // A failed attempt stirs the radio too, so only a changed switch is a reason for the next one.
     radios.onChange(() => this.status.state === 'ready' && this.check());
-    radios.watch(({ wifiOn, locationOn, tethered }) => [wifiOn, locationOn, tethered], () => this.wanted && this.check());
+    radios.watch(
+      ({ wifiOn, locationOn, tethered }) => [wifiOn, locationOn, tethered],
+      () => this.wanted && this.check(),
+    );
   }
 
   keep(group: Group | null) {
@@ -75,7 +78,8 @@ export class GroupKeeper implements WifiDirect {
     for (let attempts = 0; wanted === this.wanted; attempts++) {
       if (!this.radios.facts.wifiOn) return failed('wifi_off');
       const present = await this.describe();
-      if (present && this.fits(present, wanted)) return { state: 'ready', interfaceName: present.interfaceName };
+      if (present && this.fits(present, wanted))
+        return { state: 'ready', interfaceName: present.interfaceName };
       if (present && !isOurs(present) && !mayReplaceOther) return failed('other_group');
       if (this.needsLocation && !this.radios.facts.locationOn) return failed('location_off');
       if (attempts === ATTEMPTS) break;
@@ -89,7 +93,8 @@ export class GroupKeeper implements WifiDirect {
       }
     }
     // Some phones run a hotspot beside a group, so it is blamed only after a failure.
-    if (this.radios.facts.tethered.some((name) => HOTSPOT_INTERFACE.test(name))) return failed('hotspot_on');
+    if (this.radios.facts.tethered.some((name) => HOTSPOT_INTERFACE.test(name)))
+      return failed('hotspot_on');
     return failed(wanted.band === 'auto' ? 'unknown' : 'band');
   }
 
@@ -111,7 +116,8 @@ export class GroupKeeper implements WifiDirect {
 
   /** Android reports success before a group has come or gone. */
   private async untilGroup(exists: boolean) {
-    for (let polls = 0; polls < POLLS && Boolean(await this.describe()) !== exists; polls++) await this.rest(POLL_MS);
+    for (let polls = 0; polls < POLLS && Boolean(await this.describe()) !== exists; polls++)
+      await this.rest(POLL_MS);
   }
 
   private describe() {
@@ -120,7 +126,9 @@ export class GroupKeeper implements WifiDirect {
 
   private inTime<Value>(answer: Promise<Value>): Promise<Value> {
     return new Promise((resolve, reject) => {
-      const cancel = this.clock.after(ANSWER_MS, () => reject(new Error('Android did not answer.')));
+      const cancel = this.clock.after(ANSWER_MS, () =>
+        reject(new Error('Android did not answer.')),
+      );
       answer.then(resolve, reject).finally(cancel);
     });
   }
@@ -130,6 +138,7 @@ export class GroupKeeper implements WifiDirect {
   }
 
   private report(status: GroupStatus) {
-    if (JSON.stringify(status) !== JSON.stringify(this.status)) this.listeners.emit((this.status = status));
+    if (JSON.stringify(status) !== JSON.stringify(this.status))
+      this.listeners.emit((this.status = status));
   }
 }

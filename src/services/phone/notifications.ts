@@ -1,12 +1,24 @@
-import notifee, { AndroidImportance, AndroidStyle, type NotificationAndroid } from '@notifee/react-native';
+import notifee, {
+  AndroidImportance,
+  AndroidStyle,
+  type NotificationAndroid,
+} from '@notifee/react-native';
 import type { Notifications, NotificationText } from '..';
 
 /** Notifee reads its texts as HTML, and they may hold a computer's name. */
 const asText = (text: string) => text.replace(/[&<>]/g, (sign) => `&#${sign.charCodeAt(0)};`);
 
 /** Also names the channel, in the app's present language. */
-export async function display(id: string, { channel, title, body }: NotificationText, android: NotificationAndroid & { channelId: string }) {
-  await notifee.createChannel({ id: android.channelId, name: channel, importance: android.importance });
+export async function display(
+  id: string,
+  { channel, title, body }: NotificationText,
+  android: NotificationAndroid & { channelId: string },
+) {
+  await notifee.createChannel({
+    id: android.channelId,
+    name: channel,
+    importance: android.importance,
+  });
   await notifee.displayNotification({
     id,
     title: asText(title),
@@ -21,5 +33,6 @@ export async function display(id: string, { channel, title, body }: Notification
 }
 
 export const notifications: Notifications = {
-  warn: (id, text) => display(`warning:${id}`, text, { channelId: 'warnings', importance: AndroidImportance.HIGH }),
+  warn: (id, text) =>
+    display(`warning:${id}`, text, { channelId: 'warnings', importance: AndroidImportance.HIGH }),
 };

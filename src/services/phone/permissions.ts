@@ -17,7 +17,9 @@ async function ask(...permissions: AndroidPermission[]): Promise<Grant> {
 }
 
 async function mayNotify() {
-  return (await notifee.getNotificationSettings()).authorizationStatus === AuthorizationStatus.AUTHORIZED;
+  return (
+    (await notifee.getNotificationSettings()).authorizationStatus === AuthorizationStatus.AUTHORIZED
+  );
 }
 
 export function createPermissions(apiLevel: number): Permissions {

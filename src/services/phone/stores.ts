@@ -19,7 +19,8 @@ export const keystore: Keystore = {
   async set(id, secret) {
     // Computers reconnect while the phone is locked, so the key must not ask for authentication.
     const options = { ...entry(id), storage: Keychain.STORAGE_TYPE.AES_GCM_NO_AUTH };
-    if (!(await Keychain.setGenericPassword(id, secret, options))) throw new Error('The keychain refused.');
+    if (!(await Keychain.setGenericPassword(id, secret, options)))
+      throw new Error('The keychain refused.');
   },
   async delete(id) {
     await Keychain.resetGenericPassword(entry(id));

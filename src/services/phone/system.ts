@@ -7,7 +7,9 @@ import { nearbyIsLocation } from './permissions';
 
 /** Makers leave some pages out, but each has a page for networks as a whole. */
 const open = (page: string) => () =>
-  Linking.sendIntent(`android.settings.${page}`).catch(() => Linking.sendIntent('android.settings.WIRELESS_SETTINGS'));
+  Linking.sendIntent(`android.settings.${page}`).catch(() =>
+    Linking.sendIntent('android.settings.WIRELESS_SETTINGS'),
+  );
 
 const PAGES: Record<SettingsPage, () => Promise<void>> = {
   app: () => Linking.openSettings(),
@@ -25,7 +27,10 @@ export const createSystem = (apiLevel: number): System => ({
   copy: (text) => NativeDevice.copy(text),
   share: (fileName, text) => NativeDevice.share(fileName, text),
   onForeground(listener) {
-    const subscription = AppState.addEventListener('change', (state) => state === 'active' && listener());
+    const subscription = AppState.addEventListener(
+      'change',
+      (state) => state === 'active' && listener(),
+    );
     return () => subscription.remove();
   },
 });
