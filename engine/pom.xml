@@ -9,6 +9,11 @@
   </parent>
   <artifactId>engine</artifactId>
 
+  <properties>
+    <!-- Jazzer prints a line for each class. -->
+    <maven.test.redirectTestOutputToFile>true</maven.test.redirectTestOutputToFile>
+  </properties>
+
   <dependencyManagement>
     <dependencies>
       <dependency>

@@ -26,11 +26,8 @@ internal sealed interface Event {
 
     @Serializable
     @SerialName("counters")
-    data class Counters(
-        val run: String,
-        val computers: Map<String, ByteCount>,
-        val sessions: Map<String, ByteCount>,
-    ) : Event
+    data class Counters(val run: String, val computers: Map<String, ByteCount>, val sessions: Map<String, ByteCount>) :
+        Event
 
     @Serializable
     @SerialName("session")

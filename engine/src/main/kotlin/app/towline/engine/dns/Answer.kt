@@ -31,7 +31,9 @@ internal class Answer private constructor(
     /** How many seconds it may be served again. An empty answer says so only through its zone's SOA (RFC 2308). */
     val lifetime: Long
         get() {
-            val isTimed = records.any { it.type == Type.SOA || it.section == Section.ANSWER && it.type == question.type }
+            val isTimed = records.any {
+                it.type == Type.SOA || (it.section == Section.ANSWER && it.type == question.type)
+            }
             return if (isConclusive && !isTruncated && isTimed) records.minOf { it.ttl } else 0
         }
 
@@ -46,11 +48,23 @@ internal class Answer private constructor(
         val bytes = ByteBuffer.wrap(wire.copyOfRange(start, kept.end()))
         for (record in kept) bytes.putInt(record.data - start - TTL_BEFORE_DATA, maxOf(record.ttl - age, 0).toInt())
         fun count(section: Int) = kept.count { it.section == section }
-        return Part(bytes.array(), count(Section.ANSWER), count(Section.AUTHORITY), count(Section.ADDITIONAL), isTruncated)
+        return Part(
+            bytes.array(),
+            count(Section.ANSWER),
+            count(Section.AUTHORITY),
+            count(Section.ADDITIONAL),
+            isTruncated,
+        )
     }
 
     /** Records that are to follow the question directly, since their names point back into it. */
-    class Part(val bytes: ByteArray, val answers: Int, val authorities: Int, val additions: Int, val isTruncated: Boolean) {
+    class Part(
+        val bytes: ByteArray,
+        val answers: Int,
+        val authorities: Int,
+        val additions: Int,
+        val isTruncated: Boolean,
+    ) {
         companion object {
             val NOTHING = Part(ByteArray(0), 0, 0, 0, isTruncated = false)
             val TRUNCATED = Part(ByteArray(0), 0, 0, 0, isTruncated = true)
@@ -69,7 +83,9 @@ internal class Answer private constructor(
             require(Name(input) == question.name && input.current() == Header.LENGTH + question.name.length())
             require(input.readU16() == question.type && input.readU16() == question.dclass)
             val records = (Section.ANSWER..Section.ADDITIONAL).asSequence()
-                .flatMap { section -> generateSequence { readRecord(wire, input, section) }.take(header.getCount(section)) }
+                .flatMap { section ->
+                    generateSequence { readRecord(wire, input, section) }.take(header.getCount(section))
+                }
                 // EDNS is between the phone and the server. What follows it is optional.
                 .takeWhile { it.type != Type.OPT }
             // A truncated message may stop anywhere.

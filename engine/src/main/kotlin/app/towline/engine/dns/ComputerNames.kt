@@ -36,8 +36,9 @@ internal class ComputerNames(
 
     override fun answer(query: ByteArray, overTcp: Boolean, reply: (ByteArray) -> Unit) {
         val asked = Query.read(query, overTcp) ?: return
-        val question = asked.question?.takeIf { asked.objection == null && meter.room > 0 && unanswered < MOST_UNANSWERED }
-            ?: return reply(asked.emptyReply(asked.objection ?: Rcode.SERVFAIL))
+        val question =
+            asked.question?.takeIf { asked.objection == null && meter.room > 0 && unanswered < MOST_UNANSWERED }
+                ?: return reply(asked.emptyReply(asked.objection ?: Rcode.SERVFAIL))
         val asker = Asker(asked, reply)
         cache.fresh(question, loop.now, upstream.source)?.let(asker::serve) ?: lookUp(question, asker)
     }

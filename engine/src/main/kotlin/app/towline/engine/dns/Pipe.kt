@@ -103,7 +103,7 @@ private class TlsPipe(private val channel: SocketChannel, private val engine: SS
         sealedOut.clear()
         val result = engine.wrap(bytes, sealedOut)
         sealedOut.flip()
-        if (result.status != Status.OK || bytes.hasRemaining() && result.bytesProduced() == 0) throw EOFException()
+        if (result.status != Status.OK || (bytes.hasRemaining() && result.bytesProduced() == 0)) throw EOFException()
     }
 
     private fun runTasks() = generateSequence { engine.delegatedTask }.forEach(Runnable::run)

@@ -28,7 +28,9 @@ internal data class Resolution(
             val targets = aliases.associate { nameAt(it.start) to nameAt(it.data) }
             val names = generateSequence(asked, targets::get).take(LONGEST_CHAIN).distinct().toList()
             val ends = others.filter { nameAt(it.start) in names }
-            val addresses = ends.flatMap { decoded { addressesIn(it.type, wire.copyOfRange(it.data, it.end)) }.orEmpty() }
+            val addresses = ends.flatMap {
+                decoded { addressesIn(it.type, wire.copyOfRange(it.data, it.end)) }.orEmpty()
+            }
             return Resolution(names, longest(aliases), addresses, longest(ends))
         }
 

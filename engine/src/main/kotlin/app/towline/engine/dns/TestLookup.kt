@@ -19,7 +19,8 @@ internal fun testLookup(
     onResult: (LookupResult) -> Unit,
 ) {
     if (network == null) return onResult(LookupResult.Failed(Failure.NO_UPLINK))
-    val asked = decoded { Name.fromString(name, Name.root) } ?: return onResult(LookupResult.Failed(Failure.NO_SUCH_NAME))
+    val asked =
+        decoded { Name.fromString(name, Name.root) } ?: return onResult(LookupResult.Failed(Failure.NO_SUCH_NAME))
     val custom = config.takeIf { it.mode == DnsMode.CUSTOM }
     val servers = custom?.let { customServers(loop, network, it) } ?: listOf(CarrierServer(loop, network.resolver))
     if (servers.isEmpty()) return onResult(LookupResult.Failed(Failure.UNREACHABLE))
@@ -42,6 +43,7 @@ internal fun testLookup(
 
 private fun resultOf(outcome: Outcome, found: (List<String>) -> LookupResult) = when (outcome) {
     is Failure -> LookupResult.Failed(outcome)
+
     is Answer -> when (outcome.rcode) {
         Rcode.NOERROR -> found(outcome.resolution().addresses.mapNotNull { it.hostAddress })
         Rcode.NXDOMAIN -> LookupResult.Failed(Failure.NO_SUCH_NAME)

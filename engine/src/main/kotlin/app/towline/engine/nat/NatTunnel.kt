@@ -135,8 +135,15 @@ class NatTunnel(
         when {
             !Icmp.matches(message, Icmp.echoRequest(packet.isV6)) ->
                 Icmp.pathLimit(message, packet.isV6)?.let(connections::onPathLimit)
+
             destination.isGateway ->
-                path.writer.icmp(destination, message.copyWithHeadroom().apply { put16(0, Icmp.echoReply(packet.isV6)) })
+                path.writer.icmp(
+                    destination,
+                    message.copyWithHeadroom().apply {
+                        put16(0, Icmp.echoReply(packet.isV6))
+                    },
+                )
+
             else -> return forward(packet, FlowKey(message.u16(4), destination, 0), message, isTooBig)
         }
         return null

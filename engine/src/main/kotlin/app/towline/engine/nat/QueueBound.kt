@@ -32,7 +32,9 @@ internal class QueueBound(now: Long) {
         when {
             // The delay of an idle link is that of its sleeping radio.
             peakLoad < SMALLEST_LIMIT / 3 -> isDipping = false
+
             isDipping -> endDip(median, now)
+
             else -> steer(median, isUrgent, now)
         }
         count = 0

@@ -109,7 +109,8 @@ internal class UdpMapping(
         if (isConnected && error != IcmpError.NO_ROUTE) path.writer.icmpError(outFlow.remote, error, quote)
     }
 
-    private fun socketAddress(flow: FlowKey) = network.toSocket(InetSocketAddress(flow.remote.toInet(), flow.remotePort))
+    private fun socketAddress(flow: FlowKey) =
+        network.toSocket(InetSocketAddress(flow.remote.toInet(), flow.remotePort))
 
     private companion object {
         const val STREAM_IDLE_TIME = 180 * SECOND

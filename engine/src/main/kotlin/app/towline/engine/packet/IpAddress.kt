@@ -19,8 +19,7 @@ internal data class IpAddress(val isV6: Boolean, val high: Long, val low: Long) 
         }
     }
 
-    fun toInet(): InetAddress =
-        InetAddress.getByAddress(ByteArray(if (isV6) 16 else 4).also { writeTo(Slice(it), 0) })
+    fun toInet(): InetAddress = InetAddress.getByAddress(ByteArray(if (isV6) 16 else 4).also { writeTo(Slice(it), 0) })
 
     companion object {
         private val COMPUTER_V4 = of(TunnelAddresses.COMPUTER_V4)

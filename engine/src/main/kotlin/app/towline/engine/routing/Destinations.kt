@@ -12,7 +12,8 @@ internal class Destinations(
     isInUse: (InetAddress, Lease) -> Boolean,
 ) {
     private var matcher = Matcher(emptyList())
-    private val addresses = Leases(MOST_ADDRESSES, isInUse, { feed.add(list, Range(it)) }, { feed.drop(list, Range(it)) })
+    private val addresses =
+        Leases(MOST_ADDRESSES, isInUse, { feed.add(list, Range(it)) }, { feed.drop(list, Range(it)) })
 
     /** A computer that remembers a CNAME asks for its target directly, so the target inherits the rule. */
     private val aliases = Leases<Name>(MOST_ALIASES)
@@ -20,7 +21,7 @@ internal class Destinations(
     /** A learned exclude never expires: a program that outlived it would spend mobile data. */
     private val addressesExpire = list == RuleList.INCLUDE
 
-    val mayExpire get() = !aliases.isEmpty || addressesExpire && !addresses.isEmpty
+    val mayExpire get() = !aliases.isEmpty || (addressesExpire && !addresses.isEmpty)
 
     operator fun contains(address: InetAddress) = address in matcher || addresses[address] != null
 

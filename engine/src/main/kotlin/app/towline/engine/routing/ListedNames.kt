@@ -48,7 +48,8 @@ internal class ListedNames(
         wake()
     }
 
-    fun leadsTo(name: Name, address: InetAddress) = entries[name]?.byType?.values?.any { address in it.addresses } == true
+    fun leadsTo(name: Name, address: InetAddress) =
+        entries[name]?.byType?.values?.any { address in it.addresses } == true
 
     fun wake() = starter.setAt(loop.now)
 
@@ -103,7 +104,8 @@ internal class ListedNames(
         running -= entry
         val lifetime = entry.byType.values.minOfOrNull { it.addressLifetime }?.takeIf { isWhole }
         entry.failures = if (lifetime == null) minOf(entry.failures + 1, MOST_DOUBLINGS) else 0
-        entry.dueAt = loop.now + (lifetime?.coerceAtLeast(shortestRest) ?: (shortestRest / RETRY_SHARE shl entry.failures))
+        entry.dueAt =
+            loop.now + (lifetime?.coerceAtLeast(shortestRest) ?: (shortestRest / RETRY_SHARE shl entry.failures))
         if (!isReportDue) reporter.setAt(loop.now + GATHER)
         isReportDue = true
         wake()

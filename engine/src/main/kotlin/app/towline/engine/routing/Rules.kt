@@ -12,7 +12,9 @@ internal class Rules(val config: RoutingConfig) {
     val exclude = Matcher(inForce.filter { it.list == RuleList.EXCLUDE })
 
     /** The names that can be resolved ahead, each with the ids of its rules. */
-    val plainNames = inForce.filter { it.kind == RuleKind.DOMAIN }.groupBy({ it.name }, { it.id }).filterKeys { !it.isWild }
+    val plainNames = inForce.filter {
+        it.kind == RuleKind.DOMAIN
+    }.groupBy({ it.name }, { it.id }).filterKeys { !it.isWild }
 }
 
 /** One of the two lists. */

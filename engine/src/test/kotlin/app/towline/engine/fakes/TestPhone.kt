@@ -65,8 +65,7 @@ internal class TestPhone(crypto: Crypto = Crypto()) : Closeable {
 
     fun configure(change: Config.() -> Config) = send(Command.Configure(phone.config.change()))
 
-    fun approve(id: String = "laptop") =
-        TestComputer(id).also { configure { copy(computers = computers + it.record) } }
+    fun approve(id: String = "laptop") = TestComputer(id).also { configure { copy(computers = computers + it.record) } }
 
     /** Changes the computer's record, or forgets it for null. */
     fun edit(computer: TestComputer, change: Computer.() -> Computer?) =

@@ -112,7 +112,13 @@ internal class SessionsTest : PhoneTest() {
             val computer = phone.approve(goodbye)
             val links = mutableListOf(phone.connect(computer), phone.greet(computer))
             phone.edit(computer, change)
-            if (goodbye == "forgotten") assertEquals(1, phone.greet(computer).rebuff) else links += phone.greet(computer)
+            if (goodbye ==
+                "forgotten"
+            ) {
+                assertEquals(1, phone.greet(computer).rebuff)
+            } else {
+                links += phone.greet(computer)
+            }
             links.drop(1).forEach { it.join() }
             links.forEach { assertEquals(goodbye, it.ping().lookUp().closeReason) }
             assertSession(CLOSED, reason, computer)
