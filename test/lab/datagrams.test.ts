@@ -1,5 +1,6 @@
 import { beforeAll, expect, test } from 'vitest';
 import {
+  GATEWAY,
   GROUP_OWNER,
   MOBILE,
   MOBILE_V6,
@@ -9,7 +10,7 @@ import {
   SILENT,
 } from '../../dev/lab/addresses';
 import { descriptorsOf } from '../../dev/lab/processes';
-import { describeLab, GATEWAY, seenAs, withRules } from '../support/lab';
+import { describeLab, seenAs, withRules } from '../support/lab';
 
 describeLab('UDP, ping and what cannot be carried', { tools: ['ping', 'tc'] }, (lab) => {
   let computer;

@@ -1,8 +1,8 @@
 import { writeFileSync } from 'node:fs';
 import { expect, test } from 'vitest';
-import { MOBILE } from '../../dev/lab/addresses';
+import { GATEWAY, MOBILE } from '../../dev/lab/addresses';
 import { printed } from '../../dev/lab/waiting';
-import { describeLab, GATEWAY, seenAs, withRules } from '../support/lab';
+import { describeLab, seenAs, withRules } from '../support/lab';
 
 const tools = [
   'dbus-daemon',

@@ -1,6 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { beforeAll, expect, test } from 'vitest';
 import { MOBILE, SERVER } from '../../dev/lab/addresses';
+import { millisOf } from '../../dev/lab/waiting';
 import {
   approveComputer,
   blockComputer,
@@ -11,7 +12,7 @@ import {
   startSharing,
   stopSharing,
 } from '../../src/store';
-import { describeLab, downloads, millisOf, seenAs, statusOf } from '../support/lab';
+import { describeLab, downloads, seenAs, statusOf } from '../support/lab';
 
 describeLab('four computers and a fifth', {}, (lab) => {
   let phone, first, second, third, fourth, fifth;

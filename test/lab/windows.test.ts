@@ -82,6 +82,8 @@ describeLab('the Windows companion, under Wine', WINE_NEEDS, (lab) => {
       .poll(() => selectComputer(phone.state, id))
       .toMatchObject({ serviceMode: true, link: { state: 'active' } });
 
+    expect(await wine.facts('restarts')).toEqual(['after 1000 ms']);
+
     await wine.halt();
     await expect.poll(() => phone.isActive(id)).toBe(false);
     await Promise.all(['no-desktop', 'logged-out'].map((name) => wine.turn(name, true)));

@@ -4,8 +4,6 @@ import { SERVER } from '../../dev/lab/addresses';
 import { patternSha256 } from '../../dev/lab/pattern';
 import { describeWith } from './needs';
 
-export const GATEWAY = '10.47.80.1';
-
 /**
  * A suite with one lab, which is filled in before its tests and hooks run. `tools` names the
  * programs that the suite runs, and the other options go to `startLab`.
@@ -76,10 +74,4 @@ export async function withRules(machine, hook, rules, during) {
   } finally {
     await machine.nft(`delete table inet ${hook}_rules`);
   }
-}
-
-export async function millisOf(action) {
-  const start = performance.now();
-  await action();
-  return performance.now() - start;
 }

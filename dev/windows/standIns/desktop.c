@@ -54,3 +54,12 @@ EXPORT DWORD SetNamedSecurityInfoW(LPWSTR name, SE_OBJECT_TYPE type, SECURITY_IN
   LocalFree(text);
   return NO_ERROR;
 }
+
+/* Wine's service manager has no setting for restarts after a failure. */
+EXPORT BOOL WINAPI ChangeServiceConfig2W(SC_HANDLE service, DWORD level, LPVOID value) {
+  if (level == SERVICE_CONFIG_FAILURE_ACTIONS) {
+    SERVICE_FAILURE_ACTIONSW *actions = value;
+    add_fact(service, "restarts after %lu ms", actions->lpsaActions[0].Delay);
+  }
+  return TRUE;
+}
