@@ -3,6 +3,7 @@ import { cpSync, existsSync, readdirSync } from 'node:fs';
 import path from 'node:path';
 import { execa } from 'execa';
 import { version } from '../package.json';
+import { fail } from './fail';
 
 const SECRETS = [
   'TOWLINE_KEYSTORE_FILE',
@@ -10,11 +11,6 @@ const SECRETS = [
   'TOWLINE_KEY_ALIAS',
   'TOWLINE_KEY_PASSWORD',
 ];
-
-function fail(message: string): never {
-  console.error(message);
-  process.exit(1);
-}
 
 const missing = SECRETS.filter((name) => !process.env[name]);
 if (missing.length > 0) fail(`A release must be signed: set ${missing.join(', ')}.`);

@@ -14,6 +14,8 @@ export const DEAF_PORT = 9;
 /** Over TCP, waits for the end of input and a second more, and then sends `LATE_BYTES` of the pattern. */
 export const LATE_PORT = 10;
 export const LATE_BYTES = 5_000_000;
+/** Over TCP, answers each read with the number of bytes so far, as a double. */
+export const COUNT_PORT = 11;
 
 /** The two ends of the phone's mobile data. */
 export const MOBILE = '198.51.100.2';
@@ -23,3 +25,6 @@ export const CARRIER_V6 = '2001:db8:1::1';
 
 /** Android's address for the owner of a Wi-Fi Direct group. */
 export const GROUP_OWNER = '192.168.49.1';
+
+/** The phone, as a computer sees it inside the tunnel. */
+export const GATEWAY = '10.47.80.1';

@@ -1,5 +1,7 @@
 import { randomBytes } from 'node:crypto';
+import which from 'which';
 import { bundleCompanion } from '../../scripts/bundleCompanion';
+import { fail } from '../../scripts/fail';
 import { Computer } from './Computer';
 import { Internet } from './Internet';
 import { createNamespace, Machine, type Namespace } from './Machine';
@@ -7,6 +9,14 @@ import { Phone, type PhoneOptions } from './Phone';
 import { createGroup, wireMobileData, wireOwnNetwork, wireWifi } from './wiring';
 
 export const LAB_TOOLS = ['ip', 'nsenter', 'mount', 'sysctl'];
+
+/** Ends the process with a sentence, unless the lab and these further tools can run. */
+export function requireLab(tools: string[] = []) {
+  if (process.platform !== 'linux' || process.getuid?.() !== 0)
+    fail('The lab makes network namespaces, so run it as root on Linux.');
+  const missing = [...LAB_TOOLS, ...tools].filter((tool) => !which.sync(tool, { nothrow: true }));
+  if (missing.length > 0) fail(`The lab needs these programs: ${missing.join(', ')}.`);
+}
 
 export interface ComputerOptions {
   name?: string;

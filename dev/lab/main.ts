@@ -1,19 +1,9 @@
 import { constants } from 'node:os';
 import { execa } from 'execa';
-import which from 'which';
-import { LAB_TOOLS, startLab } from '.';
+import { fail } from '../../scripts/fail';
+import { requireLab, startLab } from '.';
 
-function fail(message: string): never {
-  console.error(message);
-  process.exit(1);
-}
-
-if (process.platform !== 'linux' || process.getuid?.() !== 0) {
-  fail('The lab makes network namespaces, so run it as root on Linux.');
-}
-const missing = LAB_TOOLS.filter((tool) => !which.sync(tool, { nothrow: true }));
-if (missing.length > 0) fail(`The lab needs these programs: ${missing.join(', ')}.`);
-
+requireLab();
 const command = process.argv.length > 2 ? process.argv.slice(2) : [process.env.SHELL ?? 'sh'];
 const lab = await startLab().catch((error: Error) => fail(error.message));
 try {

@@ -31,3 +31,9 @@ export function printed(program: Program, pattern: RegExp): Promise<RegExpExecAr
     );
   });
 }
+
+export async function millisOf(action: () => Promise<unknown>): Promise<number> {
+  const start = performance.now();
+  await action();
+  return performance.now() - start;
+}

@@ -1,8 +1,10 @@
 import { createHash, randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import { connect, type Socket } from 'node:net';
+import { Readable } from 'node:stream';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { ECHO_PORT, SERVER } from '../addresses';
+import { COUNT_PORT, ECHO_PORT, SERVER } from '../addresses';
+import { pattern } from '../pattern';
 
 interface Target {
   host?: string;
@@ -100,4 +102,24 @@ export async function connectionRate(seconds: number) {
     socket.destroy();
   }
   return count / seconds;
+}
+
+/** The bytes a second that arrive, between two arrivals about `seconds` apart, once a transfer has settled. */
+export async function steadyRate(way: 'down' | 'up', seconds: number) {
+  const socket = await connected({ port: way === 'down' ? 80 : COUNT_PORT });
+  if (way === 'down') socket.write('GET /bytes/100000000000 HTTP/1.0\r\n\r\n');
+  else Readable.from(pattern(Infinity)).pipe(socket);
+  const settledAt = performance.now() + 2000;
+  let first: { at: number; total: number } | undefined;
+  let total = 0;
+  for await (const piece of socket as AsyncIterable<Buffer>) {
+    const at = performance.now();
+    total = way === 'down' ? total + piece.length : piece.readDoubleBE(piece.length - 8);
+    if (at > settledAt) first ??= { at, total };
+    if (first && at > first.at + seconds * 1000) {
+      socket.resetAndDestroy();
+      return ((total - first.total) / (at - first.at)) * 1000;
+    }
+  }
+  throw new Error('The connection broke.');
 }

@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { Readable } from 'node:stream';
 import { pattern } from '../pattern';
 import {
+  COUNT_PORT,
   DEAF_PORT,
   ECHO_PORT,
   LATE_BYTES,
@@ -22,6 +23,13 @@ const listeners = [
     serveTcp(address, ECHO_PORT, (socket) => socket.pipe(socket)),
     serveUdp(address, MIRROR_PORT, (message, port) =>
       Buffer.concat([Buffer.of(port >> 8, port), message.subarray(2)]),
+    ),
+    serveTcp(address, COUNT_PORT, (socket) =>
+      socket.on('data', () => {
+        const total = Buffer.alloc(8);
+        total.writeDoubleBE(socket.bytesRead);
+        socket.write(total);
+      }),
     ),
     serveTcp(address, DEAF_PORT, (socket) => socket.pause()),
     serveTcp(address, LATE_PORT, (socket) =>

@@ -1,0 +1,5 @@
+/** Ends a script with one sentence. */
+export function fail(message: string): never {
+  console.error(message);
+  process.exit(1);
+}
