@@ -31,7 +31,7 @@ export interface Adapter {
   handle: unknown;
   /** The largest TCP packet that `write` takes, at most 65,535. */
   maxPacket: number;
-  /** Hands one IP packet to the system, and may alter it. Never throws: a refused packet is dropped. */
+  /** Hands the system one IP packet, which is valid only during the call. Never throws: a refused packet is dropped. */
   write(packet: Buffer): void;
   /** Ends the port's current `wait`, or else its next one. */
   wake(): void;

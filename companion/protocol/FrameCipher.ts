@@ -1,9 +1,8 @@
-import { createCipheriv, createDecipheriv, createSecretKey, type KeyObject } from 'node:crypto';
 import { HEADER_BYTES, TAG_BYTES, writeHeader } from './frames';
+import { Gcm } from './Gcm';
 import { EMPTY, hkdf, KEY_BYTES } from './keys';
 
 export const FRAMES_PER_KEY = 2 ** 20;
-const WHOLE_TAG = { authTagLength: TAG_BYTES };
 
 /** All that another thread needs to go on from the same frame. */
 export interface CipherState {
@@ -14,39 +13,28 @@ export interface CipherState {
 
 /** Seals, or opens, the frames of one direction in their order. */
 export class FrameCipher {
-  private key: KeyObject;
-  private counter: number;
-  private readonly nonce = Buffer.alloc(12);
+  private readonly state: CipherState;
+  private gcm: Gcm | null;
   private readonly header = Buffer.alloc(HEADER_BYTES);
 
-  constructor({ key, salt, counter }: CipherState) {
-    this.key = createSecretKey(key);
-    this.counter = counter;
-    this.nonce.set(salt);
+  constructor(state: CipherState) {
+    this.state = { ...state };
+    this.gcm = new Gcm(state.key);
   }
 
   /** Spoils this object, so that no nonce can be used twice. */
   surrender(): CipherState {
-    const state = {
-      key: this.key.export(),
-      salt: this.nonce.subarray(0, 4),
-      counter: this.counter,
-    };
-    this.key = createSecretKey(EMPTY);
-    return state;
+    this.gcm = null;
+    return this.state;
   }
 
   /** Writes a whole frame into `target` at `offset`, and gives the offset after it. */
   sealInto(type: number, body: Uint8Array, target: Buffer, offset: number): number {
-    this.nextFrame(type, body.length + TAG_BYTES);
-    const cipher = createCipheriv('aes-256-gcm', this.key, this.nonce);
-    cipher.setAAD(this.header);
-    const tagAt = offset + HEADER_BYTES + body.length;
+    const end = offset + HEADER_BYTES + body.length + TAG_BYTES;
+    const gcm = this.nextFrame(type, body.length + TAG_BYTES);
     target.set(this.header, offset);
-    target.set(cipher.update(body), offset + HEADER_BYTES);
-    cipher.final();
-    target.set(cipher.getAuthTag(), tagAt);
-    return tagAt + TAG_BYTES;
+    gcm.seal(this.header, body, target.subarray(offset + HEADER_BYTES, end));
+    return end;
   }
 
   seal(type: number, body: Uint8Array): Buffer {
@@ -55,24 +43,24 @@ export class FrameCipher {
     return frame;
   }
 
-  /** Gives the plain body in a buffer of its own, or throws. */
+  /** Gives the plain body, which takes the place of `sealed`, or throws. */
   open(type: number, sealed: Buffer): Buffer {
-    this.nextFrame(type, sealed.length);
-    const cipher = createDecipheriv('aes-256-gcm', this.key, this.nonce, WHOLE_TAG);
-    const tagAt = sealed.length - TAG_BYTES;
-    cipher.setAAD(this.header);
-    cipher.setAuthTag(sealed.subarray(tagAt));
-    const body = cipher.update(sealed.subarray(0, tagAt));
-    cipher.final();
-    return body;
+    return this.nextFrame(type, sealed.length).open(this.header, sealed);
   }
 
-  private nextFrame(type: number, sealedLength: number) {
-    const counter = this.counter++;
-    if (counter > 0 && counter % FRAMES_PER_KEY === 0)
-      this.key = createSecretKey(hkdf(EMPTY, this.key.export(), 'towline rekey', KEY_BYTES));
-    this.nonce.writeUInt32BE(Math.floor(counter / 2 ** 32), 4);
-    this.nonce.writeUInt32BE(counter >>> 0, 8);
+  private nextFrame(type: number, sealedLength: number): Gcm {
+    if (!this.gcm) throw new Error('This cipher was handed over.');
+    const { state } = this;
+    const counter = state.counter++;
+    if (counter > 0 && counter % FRAMES_PER_KEY === 0) {
+      state.key = hkdf(EMPTY, state.key, 'towline rekey', KEY_BYTES);
+      this.gcm = new Gcm(state.key);
+    }
+    const { nonce } = this.gcm;
+    nonce.set(state.salt);
+    nonce.writeUInt32BE(Math.floor(counter / 2 ** 32), 4);
+    nonce.writeUInt32BE(counter >>> 0, 8);
     writeHeader(this.header, type, sealedLength);
+    return this.gcm;
   }
 }

@@ -17,7 +17,7 @@ function sealAll(bodies) {
 /** The bodies that a companion would act on, and whether it would then close the link. */
 function receive(pieces) {
   const [cipher, bodies] = [new FrameCipher(STATE), []];
-  const reader = new FrameReader((type, body) => bodies.push(cipher.open(type, body)));
+  const reader = new FrameReader((type, body) => bodies.push(Buffer.from(cipher.open(type, body))));
   reader.expectSealed();
   try {
     for (const piece of pieces)

@@ -23,7 +23,7 @@ export class Programs {
   readonly receive = (packet: Buffer) => {
     this.totals.down += packet.length;
     const datagram = decodeDatagram(packet);
-    if (datagram) this.waiting.get(datagram.toPort)?.(datagram.payload);
+    if (datagram) this.waiting.get(datagram.toPort)?.(Buffer.from(datagram.payload));
   };
 
   /** Downloads at this rate from the stand-in server. Zero stops it. */

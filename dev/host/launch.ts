@@ -12,7 +12,8 @@ interface Handlers {
 
 /** One process of the desktop host, spoken to in JSON lines. It ends when its input closes. */
 export function launch([program, ...args]: string[], { onEvent, onOutput }: Handlers) {
-  const child = spawn(program, args);
+  // Otherwise glibc keeps the 30 MB that the JVM's compiler once used.
+  const child = spawn(program, args, { env: { ...process.env, MALLOC_MMAP_THRESHOLD_: '16384' } });
   const awaitingHostLine: ((port: number) => void)[] = [];
   const nextHostLine = () => new Promise<number>((resolve) => awaitingHostLine.push(resolve));
   const ended = new Promise<void>((resolve) => child.once('close', () => resolve()));

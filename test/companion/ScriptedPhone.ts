@@ -118,7 +118,7 @@ class ScriptedLink {
 
   takeFrame(type, body) {
     if (type === Frame.hello) return this.takeHello(body);
-    const plain = this.opener.open(type, body);
+    const plain = this.opener.open(type, Buffer.from(body));
     if (type === Frame.packet) this.packets.push(plain);
     if (type === Frame.keepalive) this.keepalives++;
     if (type === Frame.close) this.closeReason = JSON.parse(plain).reason;

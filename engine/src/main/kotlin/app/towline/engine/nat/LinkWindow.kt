@@ -41,7 +41,7 @@ internal class LinkWindow(private val loop: Loop, private val link: PacketLink) 
     fun room(isLight: Boolean): Int {
         val limit = if (isLight) 2 * bound.limit else bound.limit
         val isFull = link.backlog >= BATCH || (hasEchoed && sent - confirmed >= limit)
-        return if (isFull) 0 else bound.limit / PROBES_PER_LIMIT
+        return if (isFull) 0 else maxOf(bound.limit / PROBES_PER_LIMIT, minOf(bound.limit / 2, THRIFTY_TURN))
     }
 
     /** Drops [packet] if a computer that does not read has provoked too many answers. */
@@ -101,6 +101,9 @@ internal class LinkWindow(private val loop: Loop, private val link: PacketLink) 
         const val PROBES_PER_LIMIT = 4
         const val MOST_PROBES = 64
         const val PERIOD = 100 * MILLISECOND
+
+        /** With less, headers and probes would take over 2% of the link. */
+        const val THRIFTY_TURN = 8 * 1024
 
         /** What one write to the link carries at most. */
         const val BATCH = 256 * 1024

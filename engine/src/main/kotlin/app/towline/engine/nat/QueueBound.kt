@@ -65,10 +65,10 @@ internal class QueueBound(now: Long) {
         const val SAMPLES = 7
         const val FIRST_LIMIT = 128 * 1024
         const val SMALLEST_LIMIT = 8 * 1024
-        const val LARGEST_LIMIT = 2 * 1024 * 1024
+        const val LARGEST_LIMIT = 3 * 1024 * 1024
         const val STEEPEST_CUT = 0.5
         const val STEEPEST_RISE = 2.0
-        const val URGENT_QUEUE = 7 * MILLISECOND / 4
+        const val URGENT_QUEUE = 3 * MILLISECOND / 4
         const val RELAXED_QUEUE = 5 * MILLISECOND
         const val STEADY_INTERVAL = 3 * SECOND
         const val SETTLING_INTERVAL = 100 * MILLISECOND

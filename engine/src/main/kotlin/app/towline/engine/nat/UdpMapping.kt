@@ -13,6 +13,7 @@ import app.towline.engine.packet.UDP_HEADER
 import java.io.IOException
 import java.net.BindException
 import java.net.InetSocketAddress
+import java.net.StandardSocketOptions
 import java.nio.channels.DatagramChannel
 import java.nio.channels.SelectionKey
 import java.security.SecureRandom
@@ -49,6 +50,7 @@ internal class UdpMapping(
 
     init {
         bindForGood()
+        channel.setOption(StandardSocketOptions.SO_RCVBUF, RECEIVE_BUFFER)
         channel.connect(target)
         path.loop.register(channel, SelectionKey.OP_READ) { read() }
     }
@@ -117,6 +119,9 @@ internal class UdpMapping(
         const val QUESTION_IDLE_TIME = 15 * SECOND
         const val ANSWER_IDLE_TIME = SECOND
         const val LONGEST_LOOKUP = 8
+
+        /** A radio delivers in bursts. The carrier bills a datagram whether or not there is room for it. */
+        const val RECEIVE_BUFFER = 1024 * 1024
         const val READS_PER_TURN = 64
         const val BIND_ATTEMPTS = 16
         const val FIRST_PORT = 32_768

@@ -18,7 +18,7 @@ internal class Quota(val size: Int) {
 }
 
 /** One computer's TCP memory. Arrays are made on demand, in powers of two, and a few are kept for reuse. */
-internal class BufferPool(quotaSize: Int = 4 * 1024 * 1024) {
+internal class BufferPool(quotaSize: Int = 5 * 1024 * 1024) {
     /** For data that the computer has not acknowledged. */
     val sending = Quota(quotaSize)
 
