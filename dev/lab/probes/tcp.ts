@@ -23,9 +23,9 @@ async function connected(target: Target) {
   return socket;
 }
 
-/** Whether the same bytes came back. */
+/** False if the connection broke first. Rejects at the first wrong byte. */
 function echoes(socket: Socket, data: Buffer): Promise<boolean> {
-  return new Promise((resolve) => {
+  return new Promise((resolve, reject) => {
     let received = 0;
     const finish = (isIntact: boolean) => {
       socket.off('data', take).off('close', fail);
@@ -33,7 +33,8 @@ function echoes(socket: Socket, data: Buffer): Promise<boolean> {
     };
     const fail = () => finish(false);
     const take = (piece: Buffer) => {
-      if (!piece.equals(data.subarray(received, (received += piece.length)))) fail();
+      if (!piece.equals(data.subarray(received, (received += piece.length))))
+        reject(new Error('A byte was corrupted.'));
       else if (received === data.length) finish(true);
     };
     if (socket.destroyed) return fail();
