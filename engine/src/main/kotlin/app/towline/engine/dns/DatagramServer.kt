@@ -24,7 +24,7 @@ internal class DatagramServer(private val loop: Loop, private val address: Serve
         stream.close()
     }
 
-    /** Overlapping queries share a socket to spare descriptors, but only a few, so that its port stays hard to guess. */
+    /** Overlapping queries share a socket to spare descriptors, but only a few, so its port stays hard to guess. */
     private inner class Port {
         private val exchanges = Exchanges(loop)
         private var channel: DatagramChannel? = null

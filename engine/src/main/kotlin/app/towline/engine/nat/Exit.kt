@@ -37,7 +37,7 @@ internal class Exit(val gate: RouteGate, private val sockets: SocketBudget.Share
     /** Runs [open], which makes one socket or throws. Call [onSocketClosed] when that socket closes. */
     fun <T> openSocket(open: (MobileNetwork) -> T): T {
         val current = network ?: throw NoRouteToHostException()
-        if (!sockets.take() && !(evictors.any { it() } && sockets.take())) throw OverBudget()
+        takeSocket()
         try {
             return open(current)
         } catch (failure: IOException) {
@@ -47,6 +47,10 @@ internal class Exit(val gate: RouteGate, private val sockets: SocketBudget.Share
     }
 
     fun onSocketClosed() = sockets.give()
+
+    private fun takeSocket() {
+        if (!sockets.take() && !(evictors.any { it() } && sockets.take())) throw OverBudget()
+    }
 }
 
 /** The computer has as many flows as it may. */

@@ -13,7 +13,7 @@ import java.io.IOException
 
 /** One computer's UDP ports and pings. */
 internal class Mappings(private val path: Path, private val exit: Exit) {
-    private val mappings = HashMap<Endpoint, Mapping>()
+    private val byEndpoint = HashMap<Endpoint, Mapping>()
 
     /** Those that have sent too little to be a call or a game, oldest first. They give way to new ones. */
     private val brief = LinkedHashSet<Mapping>()
@@ -29,12 +29,12 @@ internal class Mappings(private val path: Path, private val exit: Exit) {
     val isCrowded get() = peers >= MOST_PEERS
 
     /** A copy, so that mappings may close while it is gone through. */
-    val all get() = mappings.values.toList()
+    val all get() = byEndpoint.values.toList()
 
     /** Sends the [data] of [packet] on. Gives the error to answer with, if there is one. */
     fun send(packet: IpPacket, flow: FlowKey, data: Slice): IcmpError? {
         val endpoint = Endpoint(packet.protocol, packet.isV6, flow.localPort)
-        val existing = mappings[endpoint]
+        val existing = byEndpoint[endpoint]
         // An error would end the calls that a pause is meant to keep.
         if (!path.isOpen) return IcmpError.PROHIBITED.takeIf { existing == null }
         if (existing?.knows(flow.remote) == true) {
@@ -57,7 +57,7 @@ internal class Mappings(private val path: Path, private val exit: Exit) {
 
     /** Closes the oldest brief mapping, or else one that has long been silent. */
     fun evict(): Boolean {
-        val spare = brief.firstOrNull() ?: mappings.values.find { path.loop.now - it.usedAt > LONG_SILENCE }
+        val spare = brief.firstOrNull() ?: byEndpoint.values.find { path.loop.now - it.usedAt > LONG_SILENCE }
         spare?.close()
         return spare != null
     }
@@ -77,7 +77,7 @@ internal class Mappings(private val path: Path, private val exit: Exit) {
     }
 
     fun onClosed(mapping: Mapping) {
-        mappings -= mapping.endpoint
+        byEndpoint -= mapping.endpoint
         brief -= mapping
         if (mapping is PingMapping) pings--
         exit.onSocketClosed()
@@ -85,8 +85,8 @@ internal class Mappings(private val path: Path, private val exit: Exit) {
 
     private fun open(endpoint: Endpoint, first: IpPacket): Mapping {
         val isPing = endpoint.protocol != Protocol.UDP
-        if (isPing && pings >= MOST_PINGS) mappings.values.filterIsInstance<PingMapping>().minBy { it.usedAt }.close()
-        if (mappings.size >= MOST_MAPPINGS && !evict()) throw OverBudget()
+        if (isPing && pings >= MOST_PINGS) byEndpoint.values.filterIsInstance<PingMapping>().minBy { it.usedAt }.close()
+        if (byEndpoint.size >= MOST_MAPPINGS && !evict()) throw OverBudget()
         val mapping = exit.openSocket { network ->
             if (isPing) {
                 PingMapping(endpoint, path, this, network).also { pings++ }
@@ -94,7 +94,7 @@ internal class Mappings(private val path: Path, private val exit: Exit) {
                 network.openDatagram().closingOnFailure { UdpMapping(first, path, this, network, it) }
             }
         }
-        mappings[endpoint] = mapping
+        byEndpoint[endpoint] = mapping
         brief += mapping
         return mapping
     }

@@ -14,29 +14,29 @@ internal class Leases<K>(
     private val onAdded: (K) -> Unit = {},
     private val onRemoved: (K) -> Unit = {},
 ) {
-    private val leases = LinkedHashMap<K, Lease>()
+    private val granted = LinkedHashMap<K, Lease>()
 
-    val isEmpty get() = leases.isEmpty()
+    val isEmpty get() = granted.isEmpty()
 
-    operator fun get(key: K) = leases[key]
+    operator fun get(key: K) = granted[key]
 
     /** None of [keys] is pushed out by another of them. */
     fun grant(keys: List<K>, causes: Causes, until: Long) {
-        val earlier = keys.associateWith { leases[it] }
-        leases -= earlier.keys
+        val earlier = keys.associateWith { granted[it] }
+        granted -= earlier.keys
         makeRoom(earlier.size)
         for ((key, lease) in earlier) {
-            leases[key] = lease?.let { Lease(it.causes + causes, maxOf(it.until, until)) } ?: Lease(causes, until)
+            granted[key] = lease?.let { Lease(it.causes + causes, maxOf(it.until, until)) } ?: Lease(causes, until)
             if (lease == null) onAdded(key)
         }
     }
 
     private fun makeRoom(needed: Int) {
-        var unseen = leases.size
-        while (leases.size + needed > capacity && unseen-- > 0) {
-            val (key, lease) = leases.entries.first()
-            leases -= key
-            if (isInUse(key, lease)) leases[key] = lease else onRemoved(key)
+        var unseen = granted.size
+        while (granted.size + needed > capacity && unseen-- > 0) {
+            val (key, lease) = granted.entries.first()
+            granted -= key
+            if (isInUse(key, lease)) granted[key] = lease else onRemoved(key)
         }
     }
 
@@ -49,8 +49,8 @@ internal class Leases<K>(
     }
 
     private fun removeWhere(isOver: (K, Lease) -> Boolean) {
-        val over = leases.filter { isOver(it.key, it.value) }.keys
-        leases -= over
+        val over = granted.filter { isOver(it.key, it.value) }.keys
+        granted -= over
         over.forEach(onRemoved)
     }
 }
