@@ -28,7 +28,10 @@ export class Gcm {
 
   constructor(key: Uint8Array) {
     contexts.register(this, this.context);
-    const isReady = this.context && key.length === 32 && init(this.context, aes256Gcm(), null, key, null, ENCRYPT) === 1;
+    const isReady =
+      this.context &&
+      key.length === 32 &&
+      init(this.context, aes256Gcm(), null, key, null, ENCRYPT) === 1;
     if (!isReady) throw new Error('The cipher could not be set up.');
   }
 
