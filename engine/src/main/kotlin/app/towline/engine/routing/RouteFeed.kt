@@ -2,20 +2,8 @@ package app.towline.engine.routing
 
 import app.towline.engine.core.Loop
 import app.towline.engine.core.SECOND
-import kotlinx.serialization.Serializable
+import app.towline.engine.link.FromPhone
 import java.io.Closeable
-
-/** The body of a `routes` control message. */
-@Serializable
-data class RoutePage(
-    val revision: Long,
-    val reset: Boolean,
-    val include: List<String>,
-    val exclude: List<String>,
-    val dropInclude: List<String>,
-    val dropExclude: List<String>,
-    val more: Boolean,
-)
 
 /** Keeps one computer's routes in step with the phone's, and knows how far it has confirmed them. */
 internal class RouteFeed(private val loop: Loop, private val onNarrowed: () -> Unit) : Closeable {
@@ -32,7 +20,7 @@ internal class RouteFeed(private val loop: Loop, private val onNarrowed: () -> U
     private val sender = loop.timer(::sendChanges)
     private val expiry = loop.timer(::settleWaiters)
     private var sendAt = Long.MAX_VALUE
-    private var link: ((RoutePage) -> Unit)? = null
+    private var link: ((FromPhone.Routes) -> Unit)? = null
     private var revision = 0L
     private var confirmed = 0L
     private var hasNarrowed = false
@@ -66,7 +54,7 @@ internal class RouteFeed(private val loop: Loop, private val onNarrowed: () -> U
         sender.setAt(sendAt)
     }
 
-    fun attach(send: (RoutePage) -> Unit) {
+    fun attach(send: (FromPhone.Routes) -> Unit) {
         link = send
         sendRevision(claims.keys.toList(), reset = true)
     }
@@ -94,7 +82,7 @@ internal class RouteFeed(private val loop: Loop, private val onNarrowed: () -> U
             val (added, dropped) = page.partition { it in claims }
             fun List<Route>.of(list: RuleList) = filter { it.list == list }.map { it.range.toString() }
             link?.invoke(
-                RoutePage(
+                FromPhone.Routes(
                     revision = revision,
                     reset = reset && index == 0,
                     include = added.of(RuleList.INCLUDE),

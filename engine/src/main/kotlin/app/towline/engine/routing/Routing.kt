@@ -14,16 +14,16 @@ import java.io.Closeable
 import java.net.InetAddress
 
 /** The engine's routing and DNS. Call it only on the loop. [onUnresolved] gets the ids of names with no address. */
-class Routing(private val loop: Loop, onDnsState: (DnsState) -> Unit, onUnresolved: (List<String>) -> Unit) :
+internal class Routing(private val loop: Loop, onDnsState: (DnsState) -> Unit, onUnresolved: (List<String>) -> Unit) :
     Closeable {
     private val sessions = ArrayList<SessionRoutes>()
     private var rules = Rules(RoutingConfig())
     private var dns = DnsConfig()
     private var network: MobileNetwork? = null
 
-    internal val upstream = Upstream(loop, onDnsState)
-    internal val listedNames = ListedNames(loop, upstream, sessions, onUnresolved)
-    internal val hasIpv6 get() = network?.hasIpv6 == true
+    val upstream = Upstream(loop, onDnsState)
+    val listedNames = ListedNames(loop, upstream, sessions, onUnresolved)
+    val hasIpv6 get() = network?.hasIpv6 == true
 
     val dnsState get() = upstream.state
     val unresolvedRules get() = listedNames.unresolved
@@ -61,9 +61,9 @@ class Routing(private val loop: Loop, onDnsState: (DnsState) -> Unit, onUnresolv
     fun test(name: String, dns: DnsConfig, network: MobileNetwork?, onResult: (LookupResult) -> Unit) =
         testLookup(loop, name, dns, network, onResult)
 
-    internal fun isRoutable(address: InetAddress) = network?.mayReach(address) == true
+    fun isRoutable(address: InetAddress) = network?.mayReach(address) == true
 
-    internal fun onClosed(session: SessionRoutes) {
+    fun onClosed(session: SessionRoutes) {
         if (!sessions.remove(session)) return
         // Open lookups may be running on that session's meter.
         listedNames.suspend()

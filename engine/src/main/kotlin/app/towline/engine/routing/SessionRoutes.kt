@@ -9,15 +9,16 @@ import app.towline.engine.dns.AnswerCache
 import app.towline.engine.dns.AnswerRouter
 import app.towline.engine.dns.ComputerNames
 import app.towline.engine.dns.Resolution
+import app.towline.engine.link.FromPhone
 import java.io.Closeable
 import java.net.Inet6Address
 import java.net.InetAddress
 
 /** One session's routes and lookups. All that it learns goes with it. */
-class SessionRoutes internal constructor(
+internal class SessionRoutes(
     private val loop: Loop,
     private val routing: Routing,
-    internal val meter: Meter,
+    val meter: Meter,
     onChanged: () -> Unit,
 ) : Closeable {
     private val feed = RouteFeed(loop, onChanged)
@@ -46,10 +47,10 @@ class SessionRoutes internal constructor(
     }
 
     /** Whether this computer may spend mobile data now. */
-    internal val isLive get() = feed.isAttached && meter.room > 0
+    val isLive get() = feed.isAttached && meter.room > 0
 
     /** Call after every `welcome`. Sends the whole set at once, and changes from then on. */
-    fun attach(send: (RoutePage) -> Unit) {
+    fun attach(send: (FromPhone.Routes) -> Unit) {
         feed.attach(send)
         routing.listedNames.wake()
     }
@@ -58,7 +59,7 @@ class SessionRoutes internal constructor(
 
     fun onApplied(revision: Long) = feed.confirm(revision)
 
-    internal fun use(rules: Rules) {
+    fun use(rules: Rules) {
         if (includesEverything && !rules.includesEverything) feed.narrow()
         includesEverything = rules.includesEverything
         included.use(rules.include)
@@ -77,7 +78,7 @@ class SessionRoutes internal constructor(
     }
 
     /** True if a rule covers the addresses. */
-    internal fun learn(resolution: Resolution, receivedAt: Long = loop.now): Boolean {
+    fun learn(resolution: Resolution, receivedAt: Long = loop.now): Boolean {
         // Filtering servers answer with 0.0.0.0 or 127.0.0.1, which must never become routes.
         val routable = resolution.copy(addresses = resolution.addresses.filter(routing::isRoutable))
         val isCovered = included.learn(routable, receivedAt) or excluded.learn(routable, receivedAt)

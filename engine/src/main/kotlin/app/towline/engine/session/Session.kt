@@ -20,7 +20,6 @@ import app.towline.engine.link.LinkEnd
 import app.towline.engine.link.LinkOwner
 import app.towline.engine.link.insist
 import app.towline.engine.nat.NatTunnel
-import app.towline.engine.routing.RoutePage
 import app.towline.engine.routing.Routing
 import kotlin.properties.Delegates
 
@@ -139,11 +138,7 @@ internal class Session(
 
         private fun sendWelcome(welcome: FromPhone) {
             link.send(welcome)
-            routes.attach(::sendRoutes)
-        }
-
-        private fun sendRoutes(page: RoutePage) = with(page) {
-            link.send(FromPhone.Routes(revision, reset, include, exclude, dropInclude, dropExclude, more))
+            routes.attach { link.send(it) }
         }
 
         override fun onPacket(bytes: ByteArray, length: Int) = tunnel.receive(bytes, 0, length)

@@ -4,9 +4,9 @@ import app.towline.engine.core.Meter
 import app.towline.engine.core.PacketLink
 import app.towline.engine.fakes.FakeNetwork
 import app.towline.engine.fakes.ManualLoop
+import app.towline.engine.link.FromPhone
 import app.towline.engine.packet.IpPacket
 import app.towline.engine.packet.Slice
-import app.towline.engine.routing.RoutePage
 import app.towline.engine.routing.Routing
 import java.io.Closeable
 import java.net.DatagramPacket
@@ -23,7 +23,7 @@ internal class TestTunnel :
     val network = FakeNetwork(addresses = listOf("100.64.0.2", "2001:db8:1::2").map(InetAddress::getByName))
     val routing = Routing(loop, {}, {}).apply { setNetwork(network) }
     val routes = routing.open(this) {}
-    val pages = ArrayList<RoutePage>()
+    val pages = ArrayList<FromPhone.Routes>()
     val tunnel = NatTunnel(loop, this, routes.names, routes.gate)
     val received = ArrayList<IpPacket>()
     private val servers = ArrayList<DatagramSocket>()
