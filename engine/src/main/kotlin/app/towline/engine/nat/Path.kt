@@ -84,7 +84,7 @@ internal class Path(val loop: Loop, private val meter: Meter) {
         loop.beforeSleep(service)
     }
 
-    private fun meterRoom() = if (isPaused) 0 else meter.room.coerceIn(0, LONGEST_PACKET.toLong()).toInt()
+    private fun meterRoom() = if (isPaused) 0 else meter.room.coerceIn(0, LONGEST_TURN).toInt()
 
     private fun serve() {
         up.serve()
@@ -98,5 +98,8 @@ internal class Path(val loop: Loop, private val meter: Meter) {
         const val UNLIMITED_INTAKE = 4 * 1024 * 1024
         private const val SMALLEST_INTAKE = 32 * 1024L
         private const val HALF_SECOND_AT_ONE_KBPS = 62L
+
+        /** Pays for the longest packet and its carrier-sized headers, so that it needs only one write. */
+        private const val LONGEST_TURN = LONGEST_PACKET * 9L / 8
     }
 }

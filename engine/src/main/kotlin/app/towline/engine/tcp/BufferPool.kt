@@ -50,7 +50,9 @@ internal class BufferPool(quotaSize: Int = 5 * 1024 * 1024) {
     companion object {
         const val LARGEST_PAYLOAD = 65_536 - HEADROOM
         private const val SMALLEST = 256
-        private const val MOST_SPARE = 2 * 1024 * 1024
+
+        /** More than a fast link has in flight, since a burst of acknowledgements returns all of that at once. */
+        private const val MOST_SPARE = 4 * 1024 * 1024
 
         fun sizeFor(payload: Int) = maxOf(SMALLEST, Integer.highestOneBit(HEADROOM + payload - 1) * 2)
     }
