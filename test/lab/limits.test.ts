@@ -110,9 +110,9 @@ describeLab('limits on real traffic', { tools: ['ethtool', 'tc'] }, (lab) => {
     expect(await transfers).not.toContain(false);
   });
 
-  test.each([downloads, uploads])(
-    '$name are counted within 3% of the IP bytes on the uplink',
-    async (transfer) => {
+  test.each(Object.entries({ downloads, uploads }))(
+    '%s are counted within 3% of the IP bytes on the uplink',
+    async (_, transfer) => {
       // A radio carries packets of 1,500 bytes, and a receiver acknowledges them in batches.
       const shape = (
         device,
