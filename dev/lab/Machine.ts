@@ -88,6 +88,11 @@ export class Machine {
     return (this.started ??= startProbes(this.prefix));
   }
 
+  /** Ends all that runs on it, daemons included, ahead of the rest of the lab. */
+  remove(): Promise<void> {
+    return this.held.remove();
+  }
+
   /** Where this process finds one of the machine's files. */
   path(file: string): string {
     return join(`/proc/${this.held.pid}/root`, file);
