@@ -46,6 +46,8 @@ internal class Lane(private val loop: Loop, private val outlet: Outlet, private 
         }
     }
 
+    fun serveNextTurn() = refill.setAt(loop.now)
+
     fun close() = refill.cancel()
 
     private fun opensAt(isLight: Boolean): Long {

@@ -59,7 +59,8 @@ class NatTunnel(
     }
 
     override fun onLinkDrained() {
-        if (path.down.hasWaiters) path.requestService()
+        // Going on at once would let one computer send its whole window before the others are heard.
+        if (path.down.hasWaiters) path.down.serveNextTurn()
     }
 
     override fun onEcho(id: Long) {
