@@ -12,8 +12,6 @@ import { createFakeServices, type FakeServices } from './index';
 /** The fakes never wait, so all that they have started is over by the next turn of the loop. */
 export const settle = () => new Promise<void>((resolve) => setTimeout(resolve));
 
-export type FakePhone = Awaited<ReturnType<typeof startFakePhone>>;
-
 /** The real store on the fakes, with the steps that most tests begin with. */
 export async function startFakePhone(services: FakeServices = createFakeServices()) {
   const store = createStore(services);
